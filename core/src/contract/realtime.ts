@@ -1,0 +1,10 @@
+// Socket.IO events. A client connects with `auth: { token }` and is put in its own rooms.
+
+export interface ServerEvents {
+  /** Something this client can read has changed; reading it again over REST shows what. */
+  changed: () => void
+  /** The session has ended or the account is suspended. The server then disconnects. */
+  'signed-out': () => void
+}
+
+export type ClientEvents = Record<never, never>
