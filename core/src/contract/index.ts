@@ -1,5 +1,21 @@
 import type { z } from 'zod'
 import { accountRoutes } from './account'
+import { achievementsRoutes } from './achievements'
+import { airdropsRoutes } from './airdrops'
+import { analyticsRoutes } from './analytics'
+import { billingRoutes } from './billing'
+import { checkInRoutes } from './check-in'
+import { drawsRoutes } from './draws'
+import { inboxRoutes } from './inbox'
+import { inventoryRoutes } from './inventory'
+import { marketRoutes } from './market'
+import { merchantsRoutes } from './merchants'
+import { mintingRoutes } from './minting'
+import { partyRoutes } from './party'
+import { profileRoutes } from './profile'
+import { questsRoutes } from './quests'
+import { safetyRoutes } from './safety'
+import { tillRoutes } from './till'
 import type { standInRoutes } from './stand-in'
 import { systemRoutes } from './system'
 
@@ -7,6 +23,22 @@ import { systemRoutes } from './system'
 export const routes = {
   ...systemRoutes,
   ...accountRoutes,
+  ...tillRoutes,
+  ...safetyRoutes,
+  ...questsRoutes,
+  ...profileRoutes,
+  ...partyRoutes,
+  ...mintingRoutes,
+  ...merchantsRoutes,
+  ...marketRoutes,
+  ...inventoryRoutes,
+  ...inboxRoutes,
+  ...drawsRoutes,
+  ...checkInRoutes,
+  ...billingRoutes,
+  ...analyticsRoutes,
+  ...airdropsRoutes,
+  ...achievementsRoutes,
 }
 
 export type Contract = typeof routes & typeof standInRoutes

@@ -1,4 +1,20 @@
 import { accountRefusals } from './account'
+import { achievementsRefusals } from './achievements'
+import { airdropsRefusals } from './airdrops'
+import { analyticsRefusals } from './analytics'
+import { billingRefusals } from './billing'
+import { checkInRefusals } from './check-in'
+import { drawsRefusals } from './draws'
+import { inboxRefusals } from './inbox'
+import { inventoryRefusals } from './inventory'
+import { marketRefusals } from './market'
+import { merchantsRefusals } from './merchants'
+import { mintingRefusals } from './minting'
+import { partyRefusals } from './party'
+import { profileRefusals } from './profile'
+import { questsRefusals } from './quests'
+import { safetyRefusals } from './safety'
+import { tillRefusals } from './till'
 import { economyRefusals } from './economy'
 import { generalRefusals } from './general'
 
@@ -7,6 +23,22 @@ export const REFUSALS = {
   ...generalRefusals,
   ...accountRefusals,
   ...economyRefusals,
+  ...tillRefusals,
+  ...safetyRefusals,
+  ...questsRefusals,
+  ...profileRefusals,
+  ...partyRefusals,
+  ...mintingRefusals,
+  ...merchantsRefusals,
+  ...marketRefusals,
+  ...inventoryRefusals,
+  ...inboxRefusals,
+  ...drawsRefusals,
+  ...checkInRefusals,
+  ...billingRefusals,
+  ...analyticsRefusals,
+  ...airdropsRefusals,
+  ...achievementsRefusals,
 } as const satisfies Record<string, readonly [status: number, message: string]>
 
 export type RefusalCode = keyof typeof REFUSALS
