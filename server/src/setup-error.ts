@@ -1,0 +1,4 @@
+/** A problem that the operator can mend. Its message is printed alone, without a stack. */
+export class SetupError extends Error {
+  override name = 'SetupError'
+}
