@@ -1,1 +1,15 @@
-export const checkInRefusals = {} as const
+export const checkInRefusals = {
+  'branch-not-found': [404, 'That shop is no longer on the map.'],
+  'position-vague': [422, 'Cannot place you, try again. Your position is only good to {{accuracyM}} m.'],
+  'position-mocked': [422, 'Your phone reports a simulated location. Turn that off to check in.'],
+  'position-jumped': [422, 'This is too far from your last check-in to have travelled yet. Try again later.'],
+  'too-far': [422, 'Too far: you are {{distanceM}} m away. Get {{closerByM}} m closer.'],
+  'already-checked-in': [409, 'Already checked in today'],
+  'allowance-spent': [409, 'No check-ins left today. The next one opens at midnight.'],
+  'freezes-full': [409, 'Two freezes are already armed. This one stays in your inventory.'],
+  'double-xp-armed': [409, 'Double XP is already waiting for your next check-in.'],
+  'double-xp-spent': [409, 'Double XP works once a day. Keep this one for tomorrow.'],
+  'extra-check-in-spent': [409, 'An extra check-in works once a day. Keep this one for tomorrow.'],
+  'double-stamps-armed': [409, 'Your next stamps at this shop are already doubled.'],
+  'double-stamps-shopless': [409, 'This item belongs to no shop, so it has no stamps to double.'],
+} as const

@@ -6,9 +6,15 @@ export interface LastCheckIn {
   at: string
   /** The branch's position; the player's is never stored. */
   place: Point
+  timeZone: string
   /** Every branch checked in at on `day`. */
   branchIds: string[]
 }
+
+/** Why a day kept the streak going. */
+export const DAY_MARKS = ['checked', 'frozen', 'travel'] as const
+export type DayMark = (typeof DAY_MARKS)[number]
+export type DayMarks = Record<LocalDate, DayMark>
 
 export interface Streak {
   /** The run as of the last check-in. It may have lapsed since. */
@@ -16,6 +22,8 @@ export interface Streak {
   best: number
   totalDays: number
   last: LastCheckIn | null
+  /** Just enough days to draw the week strip without reading history. */
+  recent: DayMarks
 }
 
 export interface PowerUps {
@@ -38,14 +46,17 @@ export interface PlayerState {
   xp: number
   silver: number
   gold: number
-  /** The zone of the last check-in, or the one given at sign-up. */
+  /** The zone of the branch where the player last stood, or the one given at sign-up. */
   timeZone: string
   streak: Streak
   powerUps: PowerUps
   counters: Counters
 }
 
-export const NO_STREAK: Streak = { days: 0, best: 0, totalDays: 0, last: null }
+/** The part of a player that check-ins read and change. */
+export type Walker = Pick<PlayerState, 'xp' | 'timeZone' | 'streak' | 'powerUps'>
+
+export const NO_STREAK: Streak = { days: 0, best: 0, totalDays: 0, last: null, recent: {} }
 
 export const NO_POWER_UPS: PowerUps = {
   freezesArmedAt: [],

@@ -1,6 +1,6 @@
 // Named zones are unreliable on Hermes, so only the server imports this file.
-import { TZDate, tzOffset } from '@date-fns/tz'
-import { addDays, MINUTE_MS, type LocalDate } from './dates'
+import { tzOffset } from '@date-fns/tz'
+import { addDays, DAY_MS, MINUTE_MS, type LocalDate } from './dates'
 
 /** Accepts IANA names only: an offset such as `+05:30` ignores daylight saving. */
 export function isTimeZone(name: string): boolean {
@@ -13,18 +13,38 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+const REMEMBERED_OFFSETS = 10_000
+const offsets = new Map<string, number>()
+
+/** How far a zone's clock is ahead of UTC. Asking Intl is slow, and clocks change on whole minutes only. */
+export function offsetMs(time: number, timeZone: string): number {
+  const key = `${timeZone} ${Math.floor(time / MINUTE_MS)}`
+  let offset = offsets.get(key)
+  if (offset === undefined) {
+    if (offsets.size >= REMEMBERED_OFFSETS) offsets.clear()
+    offset = tzOffset(timeZone, new Date(time)) * MINUTE_MS
+    offsets.set(key, offset)
+  }
+  return offset
+}
+
 /** The wall clock in a zone, as `YYYY-MM-DDTHH:mm:ss`. */
 export function wallClock(instant: Date, timeZone: string): string {
-  return new Date(instant.getTime() + tzOffset(timeZone, instant) * MINUTE_MS).toISOString().slice(0, 19)
+  return new Date(instant.getTime() + offsetMs(instant.getTime(), timeZone)).toISOString().slice(0, 19)
 }
 
 export function dateIn(instant: Date, timeZone: string): LocalDate {
   return wallClock(instant, timeZone).slice(0, 10)
 }
 
+/** The date's first instant, also where a clock change skips midnight or repeats it. */
 export function startOfDate(date: LocalDate, timeZone: string): Date {
-  const day = new Date(date)
-  return new Date(+new TZDate(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), timeZone))
+  const midnight = Date.parse(date)
+  const byOldClock = midnight - offsetMs(midnight - DAY_MS, timeZone)
+  const byNewClock = midnight - offsetMs(midnight + DAY_MS, timeZone)
+  const earlier = Math.min(byOldClock, byNewClock)
+  const hasBegun = earlier + offsetMs(earlier, timeZone) >= midnight
+  return new Date(hasBegun ? earlier : Math.max(byOldClock, byNewClock))
 }
 
 /** The first instant that is no longer this date. */

@@ -1,0 +1,88 @@
+import type { Payout, Standing, StripDay } from '../contract/check-in'
+import { bonusOn, CHECK_IN_XP, paysAnything, streakXp } from './bonuses'
+import { addDays, type LocalDate } from './dates'
+import type { DayMarks, Walker } from './player'
+import { perksForRank, rankForXp } from './ranks'
+import { runAt, type Run } from './streak'
+import { endOfDate } from './zones'
+
+const STRIP = { days: 7, mostPastDays: 5 } as const
+
+function payout(streakDays: number, firstOfDay: boolean, doubled: boolean, best: number): Payout {
+  const onTop = firstOfDay ? streakXp(streakDays) : 0
+  const doubledXp = doubled ? CHECK_IN_XP + onTop : 0
+  return {
+    streakDays,
+    baseXp: CHECK_IN_XP,
+    streakXp: onTop,
+    doubledXp,
+    xp: CHECK_IN_XP + onTop + doubledXp,
+    bonus: firstOfDay ? bonusOn(streakDays, best) : { silver: 0, items: [] },
+  }
+}
+
+export function visitedOn({ streak }: Walker, day: LocalDate): string[] {
+  return streak.last?.day === day ? streak.last.branchIds : []
+}
+
+export function allowanceOn({ xp, powerUps }: Walker, day: LocalDate): number {
+  return perksForRank(rankForXp(xp)).dailyCheckIns + (powerUps.extraCheckInDay === day ? 1 : 0)
+}
+
+/** What a check-in would pay now. The offer and the payment both come from here. */
+export function nextPayout(player: Walker, run: Run): Payout {
+  const { streak, powerUps } = player
+  const firstOfDay = streak.last?.day !== run.day
+  const doubled = powerUps.doubleXpArmed && powerUps.doubleXpDay !== run.day
+  return payout(run.days + (firstOfDay ? 1 : 0), firstOfDay, doubled, streak.best)
+}
+
+/** Drops the days that the strip can no longer show. */
+export function recentMarks(marks: DayMarks, today: LocalDate): DayMarks {
+  const earliest = addDays(today, -STRIP.mostPastDays)
+  return Object.fromEntries(Object.entries(marks).filter(([day]) => day >= earliest))
+}
+
+/** Seven days that always hold today and tomorrow, and never start with days before the player came. */
+function weekStrip(player: Walker, run: Run, streakToday: number): StripDay[] {
+  const marks = recentMarks({ ...player.streak.recent, ...run.covered }, run.day)
+  const first = Object.keys(marks).sort()[0] ?? run.day
+  const days = Array.from({ length: STRIP.days }, (_, index) => addDays(first, index))
+  const todayIndex = days.indexOf(run.day)
+  return days.map((day, index) => {
+    const ahead = index - todayIndex
+    const state = marks[day] ?? (ahead < 0 ? 'missed' : ahead === 0 ? 'open' : 'ahead')
+    const toCome = state === 'open' || state === 'ahead'
+    return { day, state, gift: toCome && paysAnything(bonusOn(streakToday + ahead, player.streak.best)) }
+  })
+}
+
+/** All that the streak screen and the map show, as a branch in `timeZone` would find it now. */
+export function standingAt(player: Walker, now: Date, timeZone = player.timeZone): Standing {
+  const { streak, powerUps } = player
+  const run = runAt(player, now, timeZone)
+  const visitedBranchIds = visitedOn(player, run.day)
+  const checkedInToday = visitedBranchIds.length > 0
+  const allowance = allowanceOn(player, run.day)
+  const next = nextPayout(player, run)
+  return {
+    now: now.toISOString(),
+    today: run.day,
+    timeZone,
+    endsAt: endOfDate(run.day, timeZone).toISOString(),
+    streakDays: run.days,
+    best: streak.best,
+    totalDays: streak.totalDays,
+    checkedInToday,
+    visitedBranchIds,
+    allowance,
+    checkInsLeft: Math.max(0, allowance - visitedBranchIds.length),
+    freezesReady: powerUps.freezesArmedAt.length - run.freezesNeeded,
+    doubleXpArmed: powerUps.doubleXpArmed,
+    extraCheckIn: powerUps.extraCheckInDay === run.day,
+    lost: run.lost,
+    week: weekStrip(player, run, next.streakDays),
+    next,
+    tomorrow: payout(next.streakDays + 1, true, checkedInToday && powerUps.doubleXpArmed, streak.best),
+  }
+}
