@@ -48,6 +48,8 @@ export type Payout = z.infer<typeof payout>
 const lostRun = z.object({ days: z.int(), firstMissedDay: localDate, missedDays: z.int() })
 export type LostRun = z.infer<typeof lostRun>
 
+const markedDay = z.object({ day: localDate, mark: z.enum(DAY_MARKS) })
+
 const stripDay = z.object({
   day: localDate,
   state: z.enum([...DAY_MARKS, 'missed', 'open', 'ahead']),
@@ -90,7 +92,7 @@ const checkInResult = z.object({
   reward: paidReward.describe('What was paid. A freeze that armed itself is not among its items.'),
   freezeArmed: z.boolean(),
   usedExtraCheckIn: z.boolean(),
-  covered: z.record(localDate, z.enum(DAY_MARKS)).describe('Missed days covered by a freeze or a journey.'),
+  covered: z.array(markedDay).describe('Missed days covered by a freeze or a journey.'),
   lost: lostRun.nullable(),
   xp: z.int().describe('The player’s total afterwards.'),
   week: z.array(stripDay),
@@ -115,7 +117,7 @@ const pastCheckIn = z.object({
 })
 export type PastCheckIn = z.infer<typeof pastCheckIn>
 
-const calendarDay = z.object({ day: localDate, mark: z.enum(DAY_MARKS), checkIns: z.array(pastCheckIn) })
+const calendarDay = markedDay.extend({ checkIns: z.array(pastCheckIn) })
 export type CalendarDay = z.infer<typeof calendarDay>
 
 export const checkInRoutes = {

@@ -1,10 +1,11 @@
+import type { LostRun, Payout } from '../contract/check-in'
 import { MAX_ARMED_FREEZES, type Bonus } from './bonuses'
 import type { LocalDate } from './dates'
 import type { Point } from './distance'
-import type { DayMarks, PowerUps, Walker } from './player'
+import type { MarkedDay, PowerUps, Walker } from './player'
 import { positionProblem, type Fix, type PositionProblem } from './position'
-import { allowanceOn, nextPayout, recentMarks, visitedOn, type Payout } from './standing'
-import { runAt, type LostRun, type Run } from './streak'
+import { allowanceOn, nextPayout, STRIP, visitedOn } from './standing'
+import { runAt, type Run } from './streak'
 import { endOfDate } from './zones'
 
 export interface Place extends Point {
@@ -35,7 +36,7 @@ export interface AcceptedCheckIn {
   toIssue: Bonus
   freezeArmed: boolean
   usedExtraCheckIn: boolean
-  covered: DayMarks
+  covered: MarkedDay[]
   lost: LostRun | null
   /** XP is not here: the economy pays it. */
   changes: Omit<Walker, 'xp'>
@@ -89,7 +90,9 @@ function accept(player: Walker, branch: Place, run: Run, now: Date): AcceptedChe
         best: Math.max(streak.best, payout.streakDays),
         totalDays: streak.totalDays + (firstOfDay ? 1 : 0),
         last: { day, at, place: { lat, lng }, timeZone, branchIds: [...visited, id] },
-        recent: recentMarks({ ...streak.recent, ...covered, [day]: 'checked' }, day),
+        recent: firstOfDay
+          ? [...[...streak.recent, ...covered].slice(-STRIP.mostPastDays), { day, mark: 'checked' }]
+          : streak.recent,
       },
     },
   }

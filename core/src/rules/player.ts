@@ -14,7 +14,11 @@ export interface LastCheckIn {
 /** Why a day kept the streak going. */
 export const DAY_MARKS = ['checked', 'frozen', 'travel'] as const
 export type DayMark = (typeof DAY_MARKS)[number]
-export type DayMarks = Record<LocalDate, DayMark>
+
+export interface MarkedDay {
+  day: LocalDate
+  mark: DayMark
+}
 
 export interface Streak {
   /** The run as of the last check-in. It may have lapsed since. */
@@ -23,7 +27,7 @@ export interface Streak {
   totalDays: number
   last: LastCheckIn | null
   /** Just enough days to draw the week strip without reading history. */
-  recent: DayMarks
+  recent: MarkedDay[]
 }
 
 export interface PowerUps {
@@ -56,7 +60,7 @@ export interface PlayerState {
 /** The part of a player that check-ins read and change. */
 export type Walker = Pick<PlayerState, 'xp' | 'timeZone' | 'streak' | 'powerUps'>
 
-export const NO_STREAK: Streak = { days: 0, best: 0, totalDays: 0, last: null, recent: {} }
+export const NO_STREAK: Streak = { days: 0, best: 0, totalDays: 0, last: null, recent: [] }
 
 export const NO_POWER_UPS: PowerUps = {
   freezesArmedAt: [],

@@ -1,12 +1,12 @@
 import type { Payout, Standing, StripDay } from '../contract/check-in'
 import { bonusOn, CHECK_IN_XP, paysAnything, streakXp } from './bonuses'
 import { addDays, type LocalDate } from './dates'
-import type { DayMarks, Walker } from './player'
+import type { Walker } from './player'
 import { perksForRank, rankForXp } from './ranks'
 import { runAt, type Run } from './streak'
 import { endOfDate } from './zones'
 
-const STRIP = { days: 7, mostPastDays: 5 } as const
+export const STRIP = { days: 7, mostPastDays: 5 } as const
 
 function payout(streakDays: number, firstOfDay: boolean, doubled: boolean, best: number): Payout {
   const onTop = firstOfDay ? streakXp(streakDays) : 0
@@ -37,21 +37,17 @@ export function nextPayout(player: Walker, run: Run): Payout {
   return payout(run.days + (firstOfDay ? 1 : 0), firstOfDay, doubled, streak.best)
 }
 
-/** Drops the days that the strip can no longer show. */
-export function recentMarks(marks: DayMarks, today: LocalDate): DayMarks {
-  const earliest = addDays(today, -STRIP.mostPastDays)
-  return Object.fromEntries(Object.entries(marks).filter(([day]) => day >= earliest))
-}
-
 /** Seven days that always hold today and tomorrow, and never start with days before the player came. */
 function weekStrip(player: Walker, run: Run, streakToday: number): StripDay[] {
-  const marks = recentMarks({ ...player.streak.recent, ...run.covered }, run.day)
-  const first = Object.keys(marks).sort()[0] ?? run.day
+  const marks = [...player.streak.recent, ...run.covered]
+  const earliest = addDays(run.day, -STRIP.mostPastDays)
+  const first = marks.find(({ day }) => day >= earliest)?.day ?? run.day
   const days = Array.from({ length: STRIP.days }, (_, index) => addDays(first, index))
   const todayIndex = days.indexOf(run.day)
   return days.map((day, index) => {
     const ahead = index - todayIndex
-    const state = marks[day] ?? (ahead < 0 ? 'missed' : ahead === 0 ? 'open' : 'ahead')
+    const mark = marks.find((marked) => marked.day === day)?.mark
+    const state = mark ?? (ahead < 0 ? 'missed' : ahead === 0 ? 'open' : 'ahead')
     const toCome = state === 'open' || state === 'ahead'
     return { day, state, gift: toCome && paysAnything(bonusOn(streakToday + ahead, player.streak.best)) }
   })

@@ -1,24 +1,18 @@
+import type { LostRun } from '../contract/check-in'
 import { addDays, daysBetween, HOUR_MS, type LocalDate } from './dates'
-import type { DayMarks, LastCheckIn, PlayerState } from './player'
+import type { LastCheckIn, MarkedDay, PlayerState } from './player'
 import { dateIn, endOfDate, offsetMs } from './zones'
 
 type StreakHolder = Pick<PlayerState, 'timeZone' | 'streak' | 'powerUps'>
 
 const FLIGHT_APART_MS = 3 * HOUR_MS
 
-/** A run that can no longer be continued. */
-export interface LostRun {
-  days: number
-  firstMissedDay: LocalDate
-  missedDays: number
-}
-
 /** Where a run stands on a given day, before that day's check-in. */
 export interface Run {
   day: LocalDate
   days: number
   /** The days since the last check-in that a freeze or a journey covers. */
-  covered: DayMarks
+  covered: MarkedDay[]
   freezesNeeded: number
   lost: LostRun | null
 }
@@ -58,7 +52,7 @@ function freezesCover(player: StreakHolder, days: LocalDate[], timeZone: string)
 export function runAt(player: StreakHolder, now: Date, timeZone = player.timeZone): Run {
   const { last, days } = player.streak
   const day = playerDay(player, now, timeZone)
-  const unbroken: Run = { day, days, covered: {}, freezesNeeded: 0, lost: null }
+  const unbroken: Run = { day, days, covered: [], freezesNeeded: 0, lost: null }
   const missedDays = last ? daysBetween(last.day, day) - 1 : 0
   if (!last || missedDays <= 0) return unbroken
 
@@ -70,8 +64,11 @@ export function runAt(player: StreakHolder, now: Date, timeZone = player.timeZon
       freezesCover(player, choice, timeZone),
     )
     if (frozen) {
-      const marks = missed.map((date) => [date, frozen.includes(date) ? 'frozen' : 'travel'] as const)
-      return { ...unbroken, covered: Object.fromEntries(marks), freezesNeeded }
+      const covered = missed.map((date): MarkedDay => ({
+        day: date,
+        mark: frozen.includes(date) ? 'frozen' : 'travel',
+      }))
+      return { ...unbroken, covered, freezesNeeded }
     }
   }
   return { ...unbroken, days: 0, lost: { days, firstMissedDay: addDays(last.day, 1), missedDays } }

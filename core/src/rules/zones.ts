@@ -13,19 +13,21 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-const REMEMBERED_OFFSETS = 10_000
-const offsets = new Map<string, number>()
+const REMEMBERED_OFFSETS = 20_000
+const offsets = new Map<string, number | null>()
 
-/** How far a zone's clock is ahead of UTC. Asking Intl is slow, and clocks change on whole minutes only. */
+/** How far a zone's clock is ahead of UTC. Intl is slow, so days with no clock change are remembered. */
 export function offsetMs(time: number, timeZone: string): number {
-  const key = `${timeZone} ${Math.floor(time / MINUTE_MS)}`
-  let offset = offsets.get(key)
-  if (offset === undefined) {
+  const day = Math.floor(time / DAY_MS)
+  const key = `${timeZone} ${day}`
+  let allDay = offsets.get(key)
+  if (allDay === undefined) {
+    const atStart = tzOffset(timeZone, new Date(day * DAY_MS))
+    allDay = atStart === tzOffset(timeZone, new Date((day + 1) * DAY_MS)) ? atStart : null
     if (offsets.size >= REMEMBERED_OFFSETS) offsets.clear()
-    offset = tzOffset(timeZone, new Date(time)) * MINUTE_MS
-    offsets.set(key, offset)
+    offsets.set(key, allDay)
   }
-  return offset
+  return (allDay ?? tzOffset(timeZone, new Date(time))) * MINUTE_MS
 }
 
 /** The wall clock in a zone, as `YYYY-MM-DDTHH:mm:ss`. */
