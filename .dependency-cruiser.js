@@ -25,9 +25,9 @@ export default {
       { path: '^app/src/(screens|components)/' },
     ),
     forbid(
-      'screens and the layers under them take only types from navigation',
+      'navigation is above the screens, but for its types and its helpers',
       { path: '^app/src/(screens|components|state|device|theme|i18n)/' },
-      { path: '^app/src/navigation/', ...atRunTime },
+      { path: '^app/src/navigation/', pathNot: '^app/src/navigation/(go|params|area)[.]', ...atRunTime },
     ),
     forbid(
       'the app takes only types from the contract, and has no zod or zone maths',
