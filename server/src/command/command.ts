@@ -1,0 +1,109 @@
+import type { ProgressNote } from '@stamp/core/contract/shapes'
+import type { Activity } from '@stamp/core/rules/activity'
+import type { Transaction, Writer } from '../db/database'
+import { sql, type Sql } from '../db/sql'
+import { newId } from '../ids'
+import type { Ports } from '../ports/index'
+import { userRoom, type Realtime } from '../realtime/rooms'
+import { refuse } from '../refusal'
+import { PLAYER_COLUMNS, savePlayer, type Player } from './player'
+
+type Maybe<Result> = Result | Promise<Result>
+
+/** What a feature can hear of other features' commands, inside their transaction. */
+export interface Listeners {
+  /** Listeners start together, so their first reads share one round trip. They only move counters. */
+  onActivity?: (tx: Command, player: Player, activities: Activity[]) => Maybe<ProgressNote[] | void>
+  onAccountDeleted?: (tx: Command, player: Player) => Maybe<void>
+}
+
+export type Effect = (realtime: Realtime) => unknown
+
+/**
+ * One write, as one transaction. Lock in this order: players, listing or item, templates with a supply,
+ * merchant. Whoever changes a player's items holds that player's lock.
+ */
+export class Command implements Writer {
+  readonly id = newId()
+  readonly now: Date
+  /** What to tell sockets and phones once the commit is safe. */
+  readonly effects: Effect[] = []
+  private readonly players = new Map<string, Player>()
+  private readonly unheard = new Map<Player, Activity[]>()
+
+  constructor(
+    private readonly transaction: Transaction,
+    readonly ports: Ports,
+    private readonly listeners: readonly Listeners[],
+    private readonly callerId: string | null,
+  ) {
+    this.now = ports.clock()
+  }
+
+  rows<Row>(query: Sql): Promise<Row[]> {
+    return this.transaction.rows(query)
+  }
+
+  row<Row>(query: Sql): Promise<Row | undefined> {
+    return this.transaction.row(query)
+  }
+
+  write(query: Sql): void {
+    this.transaction.write(query)
+  }
+
+  async lockPlayer(id: string): Promise<Player> {
+    const known = this.players.get(id)
+    if (known) return known
+    const row = await this.row<Player>(
+      sql`SELECT ${PLAYER_COLUMNS} FROM users WHERE id = ${id} AND status <> 'deleted' FOR NO KEY UPDATE`,
+    )
+    const player = this.players.get(id) ?? row ?? refuse('not-found')
+    this.players.set(id, player)
+    return player
+  }
+
+  /** Locks in id order, so that two players who act on each other cannot deadlock. */
+  async lockPair(oneId: string, otherId: string): Promise<[Player, Player]> {
+    await Promise.all([oneId, otherId].sort().map((id) => this.lockPlayer(id)))
+    return Promise.all([this.lockPlayer(oneId), this.lockPlayer(otherId)])
+  }
+
+  report(player: Player, activity: Activity): void {
+    this.unheard.set(player, [...(this.unheard.get(player) ?? []), activity])
+  }
+
+  /** Tells the listeners now rather than at the end, and returns the progress that they made. */
+  async settle(): Promise<ProgressNote[]> {
+    const reports = [...this.unheard]
+    this.unheard.clear()
+    const notes = await Promise.all(
+      reports.flatMap(([player, activities]) =>
+        this.listeners.map(async (listener) => (await listener.onActivity?.(this, player, activities)) ?? []),
+      ),
+    )
+    return notes.flat()
+  }
+
+  /** Lets each feature, in turn, let go of what it holds for this account. */
+  async announceDeletion(player: Player): Promise<void> {
+    for (const listener of this.listeners) await listener.onAccountDeleted?.(this, player)
+  }
+
+  afterCommit(effect: Effect): void {
+    this.effects.push(effect)
+  }
+
+  /** Makes the apps in this room read again. Locked players other than the caller are told anyway. */
+  changed(room: string): void {
+    this.afterCommit((realtime) => realtime.changed(room))
+  }
+
+  async finish(): Promise<void> {
+    while (this.unheard.size > 0) await this.settle()
+    for (const player of this.players.values()) {
+      this.write(savePlayer(player))
+      if (player.id !== this.callerId) this.changed(userRoom(player.id))
+    }
+  }
+}

@@ -1,0 +1,35 @@
+import type { Balance } from '@stamp/core/rules/ledger'
+import { rankForXp } from '@stamp/core/rules/ranks'
+import type { Command } from '../command/command'
+import type { Player } from '../command/player'
+import { sql } from '../db/sql'
+import { refuse } from '../refusal'
+import type { Cause } from './ledger'
+
+/** Adds to a balance, or takes from it with no check, as a refund does. */
+export function adjustBalance(
+  tx: Command,
+  player: Player,
+  balance: Balance,
+  amount: number,
+  cause: Cause,
+): void {
+  if (amount === 0) return
+  const rankBefore = rankForXp(player.xp)
+  player[balance] += amount
+  tx.write(sql`INSERT INTO ledger (command_id, at, user_id, asset, amount, reason, branch_id)
+    VALUES (${tx.id}, ${tx.now}, ${player.id}, ${balance}, ${amount}, ${cause.reason}, ${cause.branchId ?? null})`)
+  const rankIndex = rankForXp(player.xp)
+  if (rankIndex > rankBefore) tx.report(player, { kind: 'ranked-up', rankIndex })
+}
+
+export function spend(
+  tx: Command,
+  player: Player,
+  currency: 'gold' | 'silver',
+  price: number,
+  cause: Cause,
+): void {
+  if (player[currency] < price) refuse(`not-enough-${currency}`, { missing: price - player[currency] })
+  adjustBalance(tx, player, currency, -price, cause)
+}

@@ -1,0 +1,40 @@
+import type { ErrorRequestHandler } from 'express'
+import type { Logger } from 'pino'
+import type { z } from 'zod'
+import { isOutage } from '../db/errors'
+import { Refusal } from '../refusal'
+
+function sizeInWords(bytes: number): string {
+  return bytes >= 1e6 ? `${bytes / 1e6} MB` : `${bytes / 1e3} kB`
+}
+
+export function invalidInput(error: z.ZodError): Refusal {
+  const [issue] = error.issues
+  return new Refusal('invalid-input', {
+    field: issue?.path.join('.') || 'the request',
+    reason: issue?.message ?? '',
+  })
+}
+
+/** Whatever went wrong, as something safe to send. Only the server's own faults are logged. */
+export function toRefusal(error: unknown, log: Logger): Refusal {
+  if (error instanceof Refusal) return error
+  // Express and its body parsers mark the client's mistakes with a status.
+  const { status, limit } = Object(error) as { status?: unknown; limit?: number }
+  if (status === 413) return new Refusal('too-large', { limit: sizeInWords(limit ?? 0) })
+  if (status === 404) return new Refusal('not-found')
+  if (typeof status === 'number' && status >= 400 && status < 500) return new Refusal('malformed-request')
+  log.error({ err: error }, 'request failed')
+  return new Refusal(isOutage(error) ? 'unavailable' : 'server-error')
+}
+
+export function answerFailures(log: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) => {
+    if (response.headersSent) return next(error)
+    const refusal = toRefusal(error, log)
+    const { seconds } = refusal.details
+    if (refusal.status === 429 && typeof seconds === 'number') response.set('Retry-After', String(seconds))
+    response.locals.refusal = refusal.code
+    response.status(refusal.status).json(refusal.body)
+  }
+}

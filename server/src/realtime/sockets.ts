@@ -1,0 +1,40 @@
+import { authenticate, type DeviceCaller, type UserCaller } from '../http/callers'
+import type { AppSocket, Services } from '../http/feature'
+import { toRefusal } from '../http/failures'
+import { deviceRoom, merchantRoom, sessionRoom, userRoom } from './rooms'
+
+function roomsOf(caller: UserCaller | DeviceCaller): string[] {
+  const own =
+    caller.kind === 'user'
+      ? [userRoom(caller.userId), sessionRoom(caller.tokenHash)]
+      : [deviceRoom(caller.deviceId)]
+  return caller.merchantId ? [...own, merchantRoom(caller.merchantId)] : own
+}
+
+/** Lets in only sockets with a live token, and puts each in its own rooms. */
+export function acceptSockets(services: Services): void {
+  const { db, ports, realtime, features, log } = services
+  const callers = new WeakMap<AppSocket, UserCaller | DeviceCaller>()
+
+  realtime.io.use((socket, next) => {
+    const token: unknown = socket.handshake.auth.token
+    authenticate(db, typeof token === 'string' ? token : undefined, ports.clock()).then(
+      (caller) => {
+        callers.set(socket, caller)
+        next()
+      },
+      (error: unknown) => {
+        const refusal = toRefusal(error, log)
+        next(Object.assign(new Error(refusal.message), { data: refusal.body }))
+      },
+    )
+  })
+
+  realtime.io.on('connection', (socket) => {
+    const caller = callers.get(socket)
+    if (!caller) return
+    void socket.join(roomsOf(caller))
+    if (caller.kind !== 'user') return
+    for (const feature of features) feature.onSocket?.(socket, caller, services)
+  })
+}
