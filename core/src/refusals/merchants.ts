@@ -1,1 +1,4 @@
-export const merchantsRefusals = {} as const
+export const merchantsRefusals = {
+  'shop-exists': [409, 'This account already has a shop.'],
+  'branch-limit': [403, 'Upgrade plan: your plan has room for no more branches (limit {{limit}}).'],
+} as const
