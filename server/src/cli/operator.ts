@@ -1,6 +1,8 @@
 import type { Command as Program } from 'commander'
 import { audit } from '../economy/audit'
 import { features } from '../features/index'
+import { addBackupCommands } from './backup'
+import { addModeratorCommand } from './moderator'
 import { withServices } from './services'
 
 export function addOperatorCommands(program: Program): void {
@@ -15,4 +17,6 @@ export function addOperatorCommands(program: Program): void {
         else process.exitCode = 1
       }),
     )
+  addBackupCommands(program)
+  addModeratorCommand(program)
 }
