@@ -32,12 +32,11 @@ export const serverSettings = webSettings
     DATA_DIR: z.string().default('data'),
     DATABASE_URL: postgresUrlSetting,
     SMTP_URL: urlSetting(/^smtps?$/, 'smtps://user:password@mail.example.com'),
-    MAIL_FROM: z.string().includes('@', 'must be an e-mail address').default(''),
+    MAIL_FROM: z
+      .string()
+      .includes('@', 'must be an e-mail address')
+      .default('Loyalty Stamp <no-reply@localhost>'),
     RECEIPT_VERIFIER: z.string().optional(),
-  })
-  .refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {
-    path: ['MAIL_FROM'],
-    error: 'is needed with SMTP_URL, such as "Loyalty Stamp <codes@example.com>"',
   })
   // With no mail, only the person at this terminal can sign in, so nothing else should reach the server.
   .transform((settings) => ({
