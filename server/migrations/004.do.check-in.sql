@@ -1,10 +1,23 @@
+-- The player's position is never stored.
 CREATE TABLE check_ins (
   id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users,
-  branch_id uuid NOT NULL REFERENCES branches,
+  -- No foreign key: branches are never deleted, and checking one would lock a row that a whole queue shares.
+  branch_id uuid NOT NULL,
   merchant_id uuid NOT NULL,
+  -- The day on which it counted, which is later than the branch's date for a player who has flown west.
   day date NOT NULL,
   at timestamptz NOT NULL,
   xp_awarded int NOT NULL,
+  streak_days int NOT NULL DEFAULT 1,
+  -- The missed days before this one that a freeze or a journey covered.
+  covered jsonb NOT NULL DEFAULT '[]',
   CONSTRAINT check_ins_once_a_day UNIQUE (user_id, day, branch_id)
 );
+
+CREATE INDEX branches_by_place ON branches USING gist (point(lng, lat)) WHERE closed_at IS NULL;
+
+-- Without case or accents, so that "evora" finds Évora and sorts it under E.
+CREATE FUNCTION city_key(city text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN lower(regexp_replace(normalize(city, NFKD), '[\u0300-\u036f]', '', 'g'));
+CREATE INDEX branches_by_city ON branches ((city_key(city) COLLATE "C"), id) WHERE closed_at IS NULL;

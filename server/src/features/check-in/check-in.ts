@@ -1,0 +1,81 @@
+import type { CheckInResult, Pin } from '@stamp/core/contract/check-in'
+import { decideCheckIn, type AcceptedCheckIn } from '@stamp/core/rules/check-in'
+import { standingAt } from '@stamp/core/rules/standing'
+import { wallClock } from '@stamp/core/rules/zones'
+import type { Command } from '../../command/command'
+import type { Player } from '../../command/player'
+import { json, sql } from '../../db/sql'
+import { adjustBalance } from '../../economy/balances'
+import { payReward } from '../../economy/issue'
+import { platformTemplate } from '../../economy/platform'
+import type { Handler } from '../../http/feature'
+import { Refusal, refuse } from '../../refusal'
+import { readPin } from './pins'
+
+async function record(
+  tx: Command,
+  player: Player,
+  branch: Pin,
+  accepted: AcceptedCheckIn,
+): Promise<CheckInResult> {
+  const { changes, toIssue, ...told } = accepted
+  const { day, firstOfDay, covered } = told
+  const { xp, streakDays } = told.payout
+  const { id: branchId, merchantId, merchantName } = branch
+
+  Object.assign(player, changes)
+  tx.write(sql`
+    INSERT INTO check_ins (id, user_id, branch_id, merchant_id, day, at, xp_awarded, streak_days, covered)
+    VALUES (${tx.id}, ${player.id}, ${branchId}, ${merchantId}, ${day}, ${tx.now}, ${xp}, ${streakDays},
+      ${json(covered)})`)
+  const clock = wallClock(tx.now, branch.timeZone)
+  tx.report(player, {
+    kind: 'checked-in',
+    merchantId,
+    branchId,
+    merchantName,
+    branchDay: clock.slice(0, 10),
+    branchHour: Number(clock.slice(11, 13)),
+    firstOfDay,
+    streakDays,
+  })
+  adjustBalance(tx, player, 'xp', xp, { reason: 'check-in', branchId })
+  const bonus = { silver: toIssue.silver, items: toIssue.items.map(platformTemplate) }
+  const reward = payReward(tx, player, bonus, 'streak')
+
+  const progress = await tx.settle()
+  const { now: at, week, checkInsLeft, tomorrow } = standingAt(player, tx.now)
+  return {
+    ...told,
+    id: tx.id,
+    userId: player.id,
+    branchId,
+    at,
+    xpAwarded: xp,
+    streakDays,
+    reward,
+    xp: player.xp,
+    week,
+    checkInsLeft,
+    tomorrow,
+    progress,
+  }
+}
+
+/** Round trips: the session, the lock with the branch, the listeners' reads if any, the writes with the commit. */
+export const postCheckIn: Handler<'POST /check-ins'> = ({ command, caller, input }) =>
+  command(async (tx) => {
+    const [player, branch] = await Promise.all([
+      tx.lockPlayer(caller.userId),
+      readPin(tx, input.branchId, caller.userId),
+    ])
+    if (!branch) refuse('branch-not-found')
+
+    const decision = decideCheckIn(player, branch, input, tx.now)
+    if (!decision.refusal) return record(tx, player, branch, decision)
+
+    const refusal = new Refusal(decision.refusal.code, decision.refusal.details)
+    if (!decision.timeZone) throw refusal
+    player.timeZone = decision.timeZone
+    return refusal
+  })
