@@ -1,5 +1,6 @@
 // Shapes that several areas answer with.
 import { z } from 'zod'
+import { LANGUAGES } from '../rules/account'
 import { EFFECTS, ITEM_TYPES, RARITIES } from '../rules/items'
 import { instant } from './fields'
 
@@ -35,6 +36,8 @@ export const progressNote = z.object({
   kind: z.enum(['quest', 'achievement']),
   id: z.string(),
   title: z.string(),
+  /** An achievement's title in each language. A quest's is the merchant's own text. */
+  titles: z.record(z.enum(LANGUAGES), z.string()).optional(),
   value: z.int(),
   goal: z.int(),
 })

@@ -27,6 +27,22 @@ const keepsake = (name: string, rarity: Rarity): PlatformItem => ({
   description: 'One of the four street keepsakes, found only in streak boxes.',
 })
 
+const honour = (name: string, rarity: Rarity): PlatformItem => ({
+  type: 'badge',
+  rarity,
+  name,
+  description: 'Earned only by reaching a milestone.',
+  transferable: false,
+})
+
+const souvenir = (name: string): PlatformItem => ({
+  type: 'collectible',
+  rarity: 'epic',
+  name,
+  description: 'Earned only during its seasonal event.',
+  transferable: false,
+})
+
 /** Stored items point at these keys: add freely, but never rename or remove one. */
 export const PLATFORM_ITEMS = {
   'streak-freeze': {
@@ -73,6 +89,19 @@ export const PLATFORM_ITEMS = {
   'streak-badge-30': streakBadge('Thirty-day badge', 30, 'rare'),
   'streak-badge-100': streakBadge('Hundred-day badge', 100, 'epic'),
   'streak-badge-365': streakBadge('Full-year badge', 365, 'legendary'),
+  'honour-footsteps': honour('Golden footsteps', 'rare'),
+  'honour-stamps': honour('Master of stamps', 'epic'),
+  'honour-quests': honour('Town hero', 'epic'),
+  'honour-collector': honour('Curator’s seal', 'epic'),
+  'honour-overlord': honour('Overlord’s crown', 'legendary'),
+  'souvenir-fresh-start': souvenir('Midnight sparkler'),
+  'souvenir-carnival': souvenir('Carnival mask'),
+  'souvenir-green-trail': souvenir('Pressed clover'),
+  'souvenir-market-days': souvenir('Brass market bell'),
+  'souvenir-grand-tour': souvenir('Pocket compass'),
+  'souvenir-home-again': souvenir('Enamel house number'),
+  'souvenir-lantern-nights': souvenir('Paper moon'),
+  'souvenir-shop-small': souvenir('Snow-globe street'),
 } satisfies Record<string, PlatformItem>
 
 export type PlatformKey = keyof typeof PLATFORM_ITEMS
