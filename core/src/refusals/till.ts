@@ -1,1 +1,18 @@
-export const tillRefusals = {} as const
+export const tillRefusals = {
+  'code-length': [400, 'A code has 10 characters: RG and 8 more. This one has {{length}}.'],
+  'code-format': [400, 'That is not one of our codes. They are RG and 8 letters or digits.'],
+  'not-valid-here': [404, 'Not valid here'],
+  'no-longer-valid': [409, 'No longer valid'],
+  'profile-code-spent': [409, 'This code has been used. Ask the customer for a fresh one.'],
+  'not-a-coupon': [409, 'That is a customer’s own code, not a coupon.'],
+  'not-a-profile-code': [409, 'That is a coupon. Ask for the customer’s own code.'],
+  'own-account': [403, 'A shop cannot give items to its owner’s account.'],
+  'owner-only-item': [403, 'Only the owner can give this item.'],
+  'already-undone': [409, 'This was already undone.'],
+  'undo-too-late': [409, 'Too late to undo: that was over {{minutes}} minutes ago.'],
+  'undo-items-moved': [409, 'This cannot be undone: the customer has already spent, listed or passed it on.'],
+  'undo-reward-claimed': [409, 'This cannot be undone: the customer has claimed a reward with it.'],
+  'device-limit': [403, 'Upgrade plan: this branch has reached its limit of devices ({{limit}}).'],
+  'pairing-code-wrong': [404, 'That code is wrong, used or too old. Ask the owner for a new one.'],
+  'print-retired': [410, 'This printed code is no longer in use. Ask at the counter for the new one.'],
+} as const

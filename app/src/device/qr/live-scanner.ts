@@ -1,0 +1,2 @@
+/** Phones scan with the system's own detector, which needs no preparing. */
+export function prepareLiveScanner(): void {}
