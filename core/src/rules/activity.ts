@@ -41,8 +41,12 @@ type Happening =
       item: ActivityItem
       currency: 'gold' | 'silver'
       price: number
+      /** What the seller received: the price less the fee. */
+      net: number
+      withUserId: string
     }
   | { kind: 'gifted'; item: ActivityItem; toUserId: string }
+  | { kind: 'gift-received'; item: ActivityItem; itemId: string; fromUserId: string; fromHandle: string }
   | { kind: 'ranked-up'; rankIndex: number }
   | { kind: 'quest-accepted'; merchantId: string }
   | { kind: 'quest-claimed'; merchantId: string; title: string }
