@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react'
+import { ConfirmHost } from './confirm'
+import { DialogFrame, type DialogProps } from './DialogFrame'
+
+/** Open for as long as it is rendered. */
+export function Dialog({ children, footer, ...frame }: DialogProps): ReactElement {
+  return (
+    <DialogFrame {...frame} footer={footer}>
+      {children}
+      <ConfirmHost />
+    </DialogFrame>
+  )
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { makeStyles } from '../../theme'
+import { Text } from '../Text'
+
+interface FieldFrameProps {
+  label: string
+  hint?: string
+  error?: string
+  children: ReactNode
+}
+
+/** A field's label above it, and its error or hint below. */
+export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={styles.field}>
+      <Text variant="strong">{label}</Text>
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="assertive" variant="label" tone="error">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+    </View>
+  )
+}
+
+const useStyles = makeStyles(() => ({ field: { gap: 6 } }))

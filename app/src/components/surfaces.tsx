@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View, type ViewProps } from 'react-native'
+import { makeStyles } from '../theme'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+import type { PressHandler } from './usePress'
+
+interface CardProps extends ViewProps {
+  onPress?: PressHandler
+  /** A full-strength outline, for the one card that matters now. */
+  highlighted?: boolean
+}
+
+export function Card({ onPress, highlighted, style, ...rest }: CardProps): ReactElement {
+  const styles = useStyles()
+  const look = [styles.card, highlighted && styles.highlighted, style]
+  return onPress ? <Touchable onPress={onPress} style={look} {...rest} /> : <View style={look} {...rest} />
+}
+
+/** Holds rows or cards, or with `across`, figures side by side. */
+export function Tray({ across, style, ...rest }: ViewProps & { across?: boolean }): ReactElement {
+  const styles = useStyles()
+  return <View style={[styles.tray, across && styles.across, style]} {...rest} />
+}
+
+interface SectionProps {
+  title: string
+  /** Sits at the end of the heading's line. */
+  action?: ReactNode
+  children?: ReactNode
+}
+
+export function Section({ title, action, children }: SectionProps): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={styles.section}>
+      <View style={styles.heading}>
+        <Text variant="section" style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </View>
+      {children}
+    </View>
+  )
+}
+
+/** A number that the player owns, over its name. */
+export function Figure({
+  value,
+  label,
+  onPress,
+}: {
+  value: string
+  label: string
+  onPress?: PressHandler
+}): ReactElement {
+  const styles = useStyles()
+  return (
+    <Card onPress={onPress} style={styles.figure}>
+      <Text variant={value.length > 6 ? 'button' : 'figure'} tone="accent" center>
+        {value}
+      </Text>
+      <Text variant="caption" center>
+        {label}
+      </Text>
+    </Card>
+  )
+}
+
+const useStyles = makeStyles(({ color, radius, space }) => ({
+  card: {
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: color.cardOutline,
+    backgroundColor: color.card,
+  },
+  highlighted: { borderColor: color.accent },
+  tray: { gap: 6, padding: space.sm, borderRadius: radius.tray, backgroundColor: color.tray },
+  across: { flexDirection: 'row', gap: space.sm },
+  section: { gap: space.sm, marginTop: space.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
+  figure: { flex: 1, gap: 0, justifyContent: 'center', paddingHorizontal: space.xs, paddingVertical: 10 },
+}))

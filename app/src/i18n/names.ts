@@ -1,0 +1,26 @@
+import { PLATFORM_ITEMS, type PlatformKey } from '@stamp/core/rules/platform-items'
+import { RANKS } from '@stamp/core/rules/ranks'
+import { platformItems as spanishItems } from './es/platform-items'
+import { currentLanguage, t } from './translate'
+
+function isPlatformKey(key: string | null): key is PlatformKey {
+  return key !== null && key in PLATFORM_ITEMS
+}
+
+function platformTexts(key: string | null): { name: string; description: string } | null {
+  if (!isPlatformKey(key)) return null
+  return { en: PLATFORM_ITEMS, es: spanishItems }[currentLanguage()][key]
+}
+
+/** The platform's own items are translated; a merchant's stay as the merchant wrote them. */
+export function itemName(item: { name: string; platformKey: string | null }): string {
+  return platformTexts(item.platformKey)?.name ?? item.name
+}
+
+export function itemDescription(item: { description: string; platformKey: string | null }): string {
+  return platformTexts(item.platformKey)?.description ?? item.description
+}
+
+export function rankName(rankIndex: number): string {
+  return t(`rank.${(RANKS[rankIndex] ?? RANKS[0]).key}`)
+}

@@ -1,0 +1,49 @@
+import { useEffect, useState, type ReactElement } from 'react'
+import { Button, Screen } from '../components'
+import { Unloaded } from '../components/Loaded'
+import { t } from '../i18n'
+import { Onboarding } from '../screens/account/Onboarding'
+import { Splash } from '../screens/account/Splash'
+import { signOut, useRead } from '../state'
+import { openOfflineCache } from '../state/offline-cache'
+import { MeContext } from '../state/session'
+import { createSocket, keepConnected, SocketContext } from '../state/socket'
+import { OFFLINE_READS } from './areas'
+import { go } from './go'
+import { Navigator } from './Navigator'
+
+function Account(): ReactElement {
+  const me = useRead('GET /me')
+  const [opensShop, setOpensShop] = useState(false)
+
+  if (!me.data && !me.error) return <Splash />
+  if (!me.data) {
+    return (
+      <Screen footer={<Button variant="quiet" label={t('account.signOut')} onPress={signOut} />}>
+        <Unloaded read={me} />
+      </Screen>
+    )
+  }
+  return (
+    <MeContext value={me.data}>
+      {me.data.onboarded ? (
+        <Navigator onReady={() => opensShop && go.to('ShopSetup')} />
+      ) : (
+        <Onboarding onChooseRole={(role) => setOpensShop(role === 'merchant')} />
+      )}
+    </MeContext>
+  )
+}
+
+/** Everything that a signed-in user sees. It waits for what the phone has saved, so it also opens offline. */
+export function UserApp({ token, userId }: { token: string; userId: string }): ReactElement {
+  const [socket] = useState(() => createSocket(token))
+  const [cacheOpen, setCacheOpen] = useState(false)
+
+  useEffect(() => keepConnected(socket), [socket])
+  useEffect(() => {
+    void openOfflineCache(userId, OFFLINE_READS).then(() => setCacheOpen(true))
+  }, [userId])
+
+  return <SocketContext value={socket}>{cacheOpen ? <Account /> : <Splash />}</SocketContext>
+}

@@ -1,0 +1,63 @@
+import type { ClientEvents, ServerEvents } from '@stamp/core/contract/realtime'
+import { createContext, use } from 'react'
+import { io, type Socket } from 'socket.io-client'
+import { probeServer } from './connection'
+import { request, serverUrl } from './request'
+import { wentStale } from './status'
+import { store, watchStatus } from './store'
+
+/** A burst of `changed` events causes one round of reads. */
+const COALESCE_MS = 120
+
+export type AppSocket = Socket<ServerEvents, ClientEvents>
+
+export function createSocket(token: string): AppSocket {
+  return io(serverUrl('/'), {
+    auth: { token },
+    transports: ['websocket'],
+    autoConnect: false,
+    forceNew: true,
+    reconnectionDelay: 1000,
+    reconnectionDelayMax: 30_000,
+  })
+}
+
+/** Keeps the socket open while the app is in the foreground, until the returned function is called. */
+export function keepConnected(socket: AppSocket): () => void {
+  let pending: ReturnType<typeof setTimeout> | undefined
+  const markStale = (): void => {
+    pending ??= setTimeout(() => {
+      pending = undefined
+      store.dispatch(wentStale())
+    }, COALESCE_MS)
+  }
+  // The refusal says whether the session ended or the account was suspended, and ends it here.
+  const askWhy = (): void => void request(store, { route: 'GET /me', input: {} })
+
+  socket.on('connect', markStale)
+  socket.on('changed', markStale)
+  socket.on('signed-out', askWhy)
+  socket.on('disconnect', (reason) => {
+    if (reason !== 'io client disconnect') void probeServer()
+  })
+  socket.connect()
+  const stopWatching = watchStatus(
+    (status) => status.inForeground && status.online,
+    (isWanted) => (isWanted ? socket.connect() : socket.disconnect()),
+  )
+
+  return () => {
+    stopWatching()
+    clearTimeout(pending)
+    socket.off().disconnect()
+  }
+}
+
+export const SocketContext = createContext<AppSocket | null>(null)
+
+/** The signed-in user's socket. It reconnects by itself, and every read is refreshed when it does. */
+export function useSocket(): AppSocket {
+  const socket = use(SocketContext)
+  if (!socket) throw new Error('useSocket needs a signed-in user')
+  return socket
+}
