@@ -205,6 +205,12 @@ export const tillRoutes = {
     input: z.object({ code: typedCode }),
     output: z.object({ token: z.string(), device }),
   },
+  'GET /devices/me': {
+    summary: 'The branch that the calling device is paired with.',
+    access: 'device',
+    input: nothing,
+    output: z.object({ branchId: z.string() }),
+  },
   'POST /devices/unpair': {
     summary: 'Revoke the calling device, which frees its place.',
     access: 'device',

@@ -1,1 +1,1 @@
-export const till = {} as const
+export const till = { newItem: 'New' } as const

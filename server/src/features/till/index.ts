@@ -47,6 +47,7 @@ export const till: Feature = {
     'PATCH /merchants/:id/devices/:deviceId': labelDevice,
     'DELETE /merchants/:id/devices/:deviceId': revokeDevice,
     'POST /devices/pair': pairDevice,
+    'GET /devices/me': async ({ caller }) => caller,
     'POST /devices/unpair': unpairDevice,
     'GET /merchants/:id/branches/:branchId/qr': readLink,
     'POST /merchants/:id/branches/:branchId/qr/renew': renewLink,

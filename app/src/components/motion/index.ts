@@ -1,0 +1,4 @@
+export { Bob } from './Bob'
+export { Confetti } from './Confetti'
+export { PopIn } from './PopIn'
+export { Rays } from './Rays'
