@@ -2,6 +2,8 @@ CREATE TABLE merchants (
   id uuid PRIMARY KEY,
   owner_user_id uuid NOT NULL REFERENCES users CONSTRAINT merchants_one_per_owner UNIQUE,
   name text NOT NULL,
+  -- The name's words without case or accents, for search.
+  name_words text[] NOT NULL DEFAULT '{}',
   description text NOT NULL DEFAULT '',
   category text NOT NULL DEFAULT 'shop',
   logo_url text,
@@ -13,6 +15,7 @@ CREATE TABLE merchants (
   minted_count int NOT NULL DEFAULT 0 CHECK (minted_count >= 0),
   created_at timestamptz NOT NULL
 );
+CREATE INDEX ON merchants USING gin (array_to_tsvector(name_words));
 
 CREATE TABLE branches (
   id uuid PRIMARY KEY,

@@ -3,6 +3,7 @@ import { LIMITS } from '../rules/limits'
 import { CATEGORIES } from '../rules/merchants'
 import { PLAN_TIERS } from '../rules/plans'
 import { byId, description, id, instant, latitude, longitude, name, nothing, text, timeZone } from './fields'
+import { picturePath } from './minting'
 import type { RouteTable } from './route'
 
 export const branch = z.object({
@@ -74,7 +75,7 @@ export const merchantsRoutes = {
   'PATCH /merchants/:id': {
     summary: 'Change the name, description, category or logo.',
     access: 'owner',
-    input: profile.partial().extend({ id }),
+    input: profile.partial().extend({ id, logoUrl: picturePath.nullable().optional() }),
     output: merchant,
   },
   'POST /merchants/:id/branches': {

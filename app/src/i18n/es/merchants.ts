@@ -4,4 +4,7 @@ import type { RefusalTexts, Translation } from '../types'
 
 export const merchants: Translation<typeof english> = {}
 
-export const merchantsRefusals: RefusalTexts<typeof refusals> = {}
+export const merchantsRefusals: RefusalTexts<typeof refusals> = {
+  'shop-exists': 'Esta cuenta ya tiene una tienda.',
+  'branch-limit': 'Mejora tu plan: el tuyo no admite más sucursales (límite: {{limit}}).',
+}

@@ -9,7 +9,9 @@ import type { Handler } from '../../http/feature'
 import { newId } from '../../ids'
 import { merchantRoom, userRoom } from '../../realtime/rooms'
 import { refuse } from '../../refusal'
+import { requirePicture } from '../minting/pictures'
 import { closeBranches, readBranches } from './branches'
+import { wordsOf } from './search'
 
 export async function readMerchant(db: Reader, id: string, viewerId: string, now: Date): Promise<Merchant> {
   const [merchant, branches] = await Promise.all([
@@ -26,16 +28,19 @@ export const openShop: Handler<'POST /merchants'> = ({ command, caller, input })
     const owner = await tx.lockPlayer(caller.userId)
     if (owner.merchantId) refuse('shop-exists')
     const id = newId()
+    const nameWords = wordsOf(input.name)
     owner.merchantId = id
-    tx.write(insertRow('merchants', { ...input, id, ownerUserId: owner.id, createdAt: tx.now }))
+    tx.write(insertRow('merchants', { ...input, id, nameWords, ownerUserId: owner.id, createdAt: tx.now }))
     tx.write(updateRow('users', owner.id, { roles: [...new Set([...owner.roles, 'merchant'])] }))
     tx.afterCommit(({ io }) => io.in(userRoom(owner.id)).socketsJoin(merchantRoom(id)))
     return readMerchant(tx, id, owner.id, tx.now)
   })
 
 export const editShop: Handler<'PATCH /merchants/:id'> = ({ command, caller, input: { id, ...changes } }) =>
-  command((tx) => {
-    tx.write(updateRow('merchants', id, changes))
+  command(async (tx) => {
+    await requirePicture(tx, caller.userId, changes.logoUrl, 'logoUrl')
+    const nameWords = changes.name === undefined ? undefined : wordsOf(changes.name)
+    tx.write(updateRow('merchants', id, { ...changes, nameWords }))
     tx.changed(merchantRoom(id))
     return readMerchant(tx, id, caller.userId, tx.now)
   })
