@@ -8,5 +8,6 @@ export const PARSERS: Record<number, (text: string) => unknown> = {
   [builtins.INT8]: Number,
   [builtins.NUMERIC]: Number,
   [builtins.DATE]: (text) => text,
+  [builtins.BYTEA]: getTypeParser(builtins.BYTEA) as (text: string) => Buffer,
   [builtins.TIMESTAMPTZ]: (text) => parseInstant(text).toISOString(),
 }
