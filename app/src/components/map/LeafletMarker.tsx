@@ -1,0 +1,40 @@
+import type { Point } from '@stamp/core/rules/distance'
+import { divIcon, marker, type Map as Leaflet } from 'leaflet'
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { createPortal } from 'react-dom'
+import { MARKER_SIZE } from './types'
+
+interface LeafletMarkerProps {
+  map: Leaflet
+  point: Point
+  layer: number
+  children: ReactNode
+}
+
+/** Lets Leaflet place an element that React draws. */
+export function LeafletMarker({
+  map,
+  point: { lat, lng },
+  layer,
+  children,
+}: LeafletMarkerProps): ReactElement {
+  const [{ element, placed }] = useState(() => {
+    const html = document.createElement('div')
+    html.style.cssText = 'height:100%;display:flex;align-items:center;justify-content:center'
+    const icon = divIcon({ html, className: '', iconSize: [MARKER_SIZE, MARKER_SIZE] })
+    return { element: html, placed: marker([lat, lng], { icon, keyboard: false, interactive: false }) }
+  })
+
+  useEffect(() => {
+    placed.addTo(map)
+    return () => void placed.remove()
+  }, [map, placed])
+
+  useEffect(() => {
+    // Across the antimeridian, the nearest copy of a longitude is a whole turn away.
+    const turns = Math.round((map.getCenter().lng - lng) / 360)
+    placed.setLatLng([lat, lng + turns * 360]).setZIndexOffset(layer * 1000)
+  })
+
+  return createPortal(children, element)
+}
