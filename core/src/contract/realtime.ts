@@ -1,5 +1,7 @@
-// Socket.IO events. A client connects with `auth: { token }` and is put in its own rooms.
+// Socket.IO events. A client connects with `auth: { token }` and is put in its own rooms, `party:{id}` among them.
+import type { RefusalBody } from '../refusals/index'
 import type { Grant } from './inventory'
+import type { FeedEvent, ReactionInput } from './party'
 
 export interface ServerEvents {
   /** Something this client can read has changed; reading it again over REST shows what. */
@@ -8,6 +10,11 @@ export interface ServerEvents {
   granted: (grant: Grant) => void
   /** The session has ended or the account is suspended. The server then disconnects. */
   'signed-out': () => void
+  'feed:new': (event: FeedEvent) => void
+  'feed:reaction': (reaction: ReactionInput & { userId: string }) => void
 }
 
-export type ClientEvents = Record<never, never>
+export interface ClientEvents {
+  /** The acknowledgement is optional, and carries null on success. */
+  reaction: (reaction: ReactionInput, acknowledge: (refusal: RefusalBody | null) => void) => void
+}

@@ -2,6 +2,7 @@ import type { Command as Program } from 'commander'
 import { audit } from '../economy/audit'
 import { features } from '../features/index'
 import { addBackupCommands } from './backup'
+import { addGrantCommands } from './grants'
 import { addModeratorCommand } from './moderator'
 import { withServices } from './services'
 
@@ -19,4 +20,5 @@ export function addOperatorCommands(program: Program): void {
     )
   addBackupCommands(program)
   addModeratorCommand(program)
+  addGrantCommands(program)
 }

@@ -24,7 +24,10 @@ interface PlanRow extends Pick<MerchantPlan, 'planTier' | 'planExpiresAt' | 'min
 
 export async function readPlan(db: Reader, merchantId: string, now: Date): Promise<MerchantPlan> {
   const row = await db.row<PlanRow>(sql`
-    SELECT plan_tier, plan_expires_at, pack_quota, minted_count + (
+    SELECT CASE WHEN basic_follows AND plan_expires_at <= ${now} THEN 'basic' ELSE plan_tier END AS plan_tier,
+      CASE WHEN basic_follows AND plan_expires_at <= ${now} THEN basic_expires_at ELSE plan_expires_at END
+        AS plan_expires_at,
+      pack_quota, minted_count + (
       SELECT coalesce(sum(r.units * r.quota_per_unit), 0) FROM reservations r
       WHERE r.merchant_id = m.id AND r.quota_per_unit > 0 AND r.expires_at > ${now}) AS minted_count
     FROM merchants m WHERE id = ${merchantId}`)
