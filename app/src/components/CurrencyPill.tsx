@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { formatNumber, t } from '../i18n'
+import { Coin } from './art/Coin'
 import { Pill } from './Pill'
 import type { PressHandler } from './usePress'
 
@@ -12,7 +13,7 @@ interface CurrencyPillProps {
 export function CurrencyPill({ currency, amount, onPress }: CurrencyPillProps): ReactElement {
   return (
     <Pill
-      icon="disc"
+      leading={<Coin currency={currency} size={18} />}
       label={formatNumber(amount)}
       spokenLabel={t(`common.${currency}`, { amount })}
       tone={amount < 0 ? 'error' : 'accent'}

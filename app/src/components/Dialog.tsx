@@ -3,9 +3,9 @@ import { ConfirmHost } from './confirm'
 import { DialogFrame, type DialogProps } from './DialogFrame'
 
 /** Open for as long as it is rendered. */
-export function Dialog({ children, footer, ...frame }: DialogProps): ReactElement {
+export function Dialog({ children, ...frame }: DialogProps): ReactElement {
   return (
-    <DialogFrame {...frame} footer={footer}>
+    <DialogFrame {...frame}>
       {children}
       <ConfirmHost />
     </DialogFrame>

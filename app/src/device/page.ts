@@ -1,6 +1,15 @@
+import type { Language, ThemeName } from '@stamp/core/rules/account'
 import { setBackgroundColorAsync } from 'expo-system-ui'
+import { Appearance } from 'react-native'
 
-/** Tells the system what lies behind the app, which shows during transitions and overscroll. */
-export function describePage(page: { background: string; language: string }): void {
-  void setBackgroundColorAsync(page.background)
+export interface PageLook {
+  theme: ThemeName
+  background: string
+  language: Language
+}
+
+/** Makes the system's own sheets, and what shows behind a transition, match the app. */
+export function describePage({ theme, background }: PageLook): void {
+  Appearance.setColorScheme(theme)
+  void setBackgroundColorAsync(background)
 }

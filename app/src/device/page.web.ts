@@ -1,5 +1,8 @@
-/** Tells the browser what lies behind the app, and which language to read it in. */
-export function describePage(page: { background: string; language: string }): void {
-  document.documentElement.lang = page.language
-  document.body.style.backgroundColor = page.background
+import type { PageLook } from './page'
+
+/** Makes the browser's scroll bars and margins match the app, and says which language to read it in. */
+export function describePage({ theme, background, language }: PageLook): void {
+  document.documentElement.lang = language
+  document.documentElement.style.colorScheme = theme
+  document.body.style.backgroundColor = background
 }

@@ -1,7 +1,8 @@
 // The root of the one lazy chunk. On the web, a module that two lazy chunks share is loaded up front.
-import { createElement, type ReactElement } from 'react'
+import { createElement, useEffect, useState, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { deviceScreens } from '../screens/till/routes'
+import { createSocket, keepConnected, SocketContext } from '../state/socket'
 import type { Session } from '../state/status'
 import { UserApp } from './UserApp'
 
@@ -11,13 +12,27 @@ export interface InsideProps {
   onLeavePairing: () => void
 }
 
+function SignedIn({ session }: { session: Session }): ReactElement {
+  const [socket] = useState(() => createSocket(session.token))
+  useEffect(() => keepConnected(socket), [socket])
+  return (
+    <SocketContext value={socket}>
+      {session.kind === 'user' ? (
+        <UserApp userId={session.userId} />
+      ) : (
+        createElement(deviceScreens.DeviceTill())
+      )}
+    </SocketContext>
+  )
+}
+
 export function Inside({ session, onLeavePairing }: InsideProps): ReactElement {
   return (
     <GestureHandlerRootView>
-      {session === null && createElement(deviceScreens.PairDevice(), { onBack: onLeavePairing })}
-      {session?.kind === 'device' && createElement(deviceScreens.DeviceTill())}
-      {session?.kind === 'user' && (
-        <UserApp key={session.token} token={session.token} userId={session.userId} />
+      {session ? (
+        <SignedIn key={session.token} session={session} />
+      ) : (
+        createElement(deviceScreens.PairDevice(), { onBack: onLeavePairing })
       )}
     </GestureHandlerRootView>
   )

@@ -18,7 +18,7 @@ function Page(): ReactElement {
   const { name, color } = useTheme()
   const { language } = usePreferences()
 
-  useEffect(() => describePage({ background: color.page, language }), [color, language])
+  useEffect(() => describePage({ theme: name, background: color.page, language }), [name, color, language])
   useEffect(hideNativeSplash, [])
 
   return (

@@ -7,7 +7,6 @@ import { Splash } from '../screens/account/Splash'
 import { signOut, useRead } from '../state'
 import { openOfflineCache } from '../state/offline-cache'
 import { MeContext } from '../state/session'
-import { createSocket, keepConnected, SocketContext } from '../state/socket'
 import { OFFLINE_READS } from './areas'
 import { go } from './go'
 import { Navigator } from './Navigator'
@@ -36,14 +35,12 @@ function Account(): ReactElement {
 }
 
 /** Everything that a signed-in user sees. It waits for what the phone has saved, so it also opens offline. */
-export function UserApp({ token, userId }: { token: string; userId: string }): ReactElement {
-  const [socket] = useState(() => createSocket(token))
+export function UserApp({ userId }: { userId: string }): ReactElement {
   const [cacheOpen, setCacheOpen] = useState(false)
 
-  useEffect(() => keepConnected(socket), [socket])
   useEffect(() => {
     void openOfflineCache(userId, OFFLINE_READS).then(() => setCacheOpen(true))
   }, [userId])
 
-  return <SocketContext value={socket}>{cacheOpen ? <Account /> : <Splash />}</SocketContext>
+  return cacheOpen ? <Account /> : <Splash />
 }

@@ -55,9 +55,9 @@ export function keepConnected(socket: AppSocket): () => void {
 
 export const SocketContext = createContext<AppSocket | null>(null)
 
-/** The signed-in user's socket. It reconnects by itself, and every read is refreshed when it does. */
+/** The session's socket. It reconnects by itself, and every read is refreshed when it does. */
 export function useSocket(): AppSocket {
   const socket = use(SocketContext)
-  if (!socket) throw new Error('useSocket needs a signed-in user')
+  if (!socket) throw new Error('useSocket needs a session')
   return socket
 }

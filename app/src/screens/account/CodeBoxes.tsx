@@ -1,5 +1,5 @@
 import { cleanSignInCode, SIGN_IN } from '@stamp/core/rules/account'
-import { useEffect, useRef, type ReactElement } from 'react'
+import { useLayoutEffect, useRef, type ReactElement } from 'react'
 import OtpInput from 'react-native-otp-textinput'
 import { t } from '../../i18n'
 import { makeStyles, useTheme } from '../../theme'
@@ -19,7 +19,7 @@ export function CodeBoxes({ code, invalid, onChange }: CodeBoxesProps): ReactEle
   const theme = useTheme()
   const boxes = useRef<OtpInput>(null)
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const input = boxes.current
     input?.setState({ otpText: [...code] }, () =>
       input.inputs[Math.min(code.length, SIGN_IN.codeDigits - 1)]?.focus(),
@@ -30,7 +30,8 @@ export function CodeBoxes({ code, invalid, onChange }: CodeBoxesProps): ReactEle
     const digits = cleanSignInCode(text)
     const held = code[boxes.current?.state.focusedInput ?? 0] ?? ''
     // A box that holds a digit reports it along with what was typed beside it.
-    const added = digits.length === SIGN_IN.codeDigits ? digits : digits.replace(held, '')
+    const added =
+      text.length === 1 || digits.length === SIGN_IN.codeDigits ? digits : digits.replace(held, '')
     if (added === '') return
     onChange((added.length >= SIGN_IN.codeDigits ? added : code + added).slice(0, SIGN_IN.codeDigits))
   }

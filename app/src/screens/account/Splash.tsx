@@ -10,7 +10,7 @@ export function Splash(): ReactElement {
   const { color } = useTheme()
   return (
     <LinearGradient colors={[color.page, color.page, color.tray]} style={styles.splash}>
-      <BrandMark size={112} />
+      <BrandMark size={120} />
       <Text variant="title">{t('common.appName')}</Text>
     </LinearGradient>
   )

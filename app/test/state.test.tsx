@@ -1,0 +1,126 @@
+import { describe, expect, jest, test } from '@jest/globals'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act as inReact, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Button, Loaded, Text } from '../src/components'
+import { accountFile, act, refreshReads, useRead } from '../src/state'
+import { readAccountTexts, wipeAccountStorage } from '../src/state/account-storage'
+import { closeOfflineCache, openOfflineCache, saveAnswer, savedAnswer } from '../src/state/offline-cache'
+import { FocusContext } from '../src/state/visibility'
+import { ME, refusal, renderScreen } from './support'
+
+function Handle() {
+  return <Loaded read={useRead('GET /me')}>{(me) => <Text>{me.handle}</Text>}</Loaded>
+}
+
+describe('a write', () => {
+  const button = <Button label="Rename" onPress={() => act('PATCH /me', { handle: 'oak' })} />
+
+  test('keeps its key after a lost reply, and takes a new one after a verdict', async () => {
+    const replies = [() => Promise.reject(new Error('lost')), () => refusal('handle-taken'), () => ME]
+    const { sent } = renderScreen(button, { 'PATCH /me': () => replies.shift()?.() })
+    for (const shown of ['Connect to continue', 'That handle is taken.']) {
+      await inReact(async () => fireEvent.press(screen.getByText('Rename')))
+      await screen.findByText(shown)
+    }
+    await inReact(async () => fireEvent.press(screen.getByText('Rename')))
+    const [lost, retried, next] = sent.map(({ headers }) => headers['Idempotency-Key'])
+    expect(lost).toMatch(/^[0-9a-f]{32}$/)
+    expect(retried).toBe(lost)
+    expect(next).toMatch(/^[0-9a-f]{32}$/)
+    expect(next).not.toBe(lost)
+  })
+
+  test('is sent once when it is asked for twice at the same time', async () => {
+    const { sent } = renderScreen(button, { 'PATCH /me': ME })
+    await inReact(() =>
+      Promise.all([act('PATCH /me', { theme: 'light' }), act('PATCH /me', { theme: 'light' })]),
+    )
+    expect(sent).toHaveLength(1)
+  })
+})
+
+describe('a read', () => {
+  test('waits while its screen is covered, then refreshes once over what it had', async () => {
+    let handle = 'before'
+    const under = (focused: boolean) => (
+      <FocusContext value={focused}>
+        <Handle />
+      </FocusContext>
+    )
+    const { sent, rerender } = renderScreen(under(true), { 'GET /me': () => ({ ...ME, handle }) })
+    await screen.findByText('before')
+    rerender(under(false))
+    handle = 'after'
+    await inReact(async () => [refreshReads(), refreshReads()])
+    expect(sent).toHaveLength(1)
+    rerender(under(true))
+    screen.getByText('before')
+    await screen.findByText('after')
+    expect(sent).toHaveLength(2)
+  })
+
+  test('is made again when the data changed while it was in flight', async () => {
+    const replies: ((me: object) => void)[] = []
+    renderScreen(<Handle />, { 'GET /me': () => new Promise((resolve) => replies.push(resolve)) })
+    await waitFor(() => expect(replies).toHaveLength(1))
+    await inReact(async () => refreshReads())
+    await inReact(async () => replies[0]?.({ ...ME, handle: 'before' }))
+    await waitFor(() => expect(replies).toHaveLength(2))
+    await inReact(async () => replies[1]?.({ ...ME, handle: 'after' }))
+    await screen.findByText('after')
+  })
+
+  test('shows a failure with a retry, and does not retry by itself', async () => {
+    const replies = [refusal('server-error'), ME]
+    const { sent } = renderScreen(<Handle />, { 'GET /me': () => replies.shift() })
+    await screen.findByText('Something went wrong on our side. Try again.')
+    await inReact(() => jest.advanceTimersByTimeAsync(60_000))
+    expect(sent).toHaveLength(1)
+    await inReact(async () => fireEvent.press(screen.getByText('Try again')))
+    await screen.findByText('marlow')
+  })
+})
+
+describe('what is saved on the phone', () => {
+  const route = 'GET /merchants/:id'
+  const rules = { [route]: { shape: { name: 'string' } } } as const
+
+  async function signedIn() {
+    renderScreen(<Text />)
+    await wipeAccountStorage()
+    await openOfflineCache(ME.id, rules)
+  }
+
+  test('stays within Android’s limits, dropping the oldest answers, and comes back whole', async () => {
+    await signedIn()
+    const large = { name: 'a🙂'.repeat(200_000) }
+    for (const id of ['1', '2', '3']) saveAnswer(route, { id }, { ...large })
+    saveAnswer('GET /me', {}, ME)
+    closeOfflineCache()
+    await openOfflineCache(ME.id, rules)
+
+    expect(['1', '2', '3'].map((id) => savedAnswer(route, { id }))).toEqual([undefined, large, large])
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())
+    expect(stored).toHaveLength(4)
+    for (const [, chunk] of stored) {
+      expect(Buffer.byteLength(chunk ?? '')).toBeLessThan(1_500_000)
+      expect(Buffer.from(chunk ?? '').toString()).toBe(chunk)
+    }
+  })
+
+  test('is dropped when it has another shape', async () => {
+    await signedIn()
+    saveAnswer(route, { id: '1' }, { name: 7 })
+    await openOfflineCache(ME.id, rules)
+    expect(savedAnswer(route, { id: '1' })).toBeUndefined()
+    expect((await readAccountTexts(ME.id, '')).size).toBe(0)
+  })
+
+  test('takes no write for an account that is no longer signed in', async () => {
+    await signedIn()
+    const codes = accountFile<string[]>('codes', ['string'])
+    await codes.write(ME.id, ['mine'])
+    await codes.write('someone-else', ['theirs'])
+    expect([await codes.read(ME.id), await codes.read('someone-else')]).toEqual([['mine'], null])
+  })
+})
