@@ -2,6 +2,60 @@ import type { drawsRefusals as refusals } from '@stamp/core/refusals/draws'
 import type { draws as english } from '../en/draws'
 import type { RefusalTexts, Translation } from '../types'
 
-export const draws: Translation<typeof english> = {}
+export const draws: Translation<typeof english> = {
+  title: 'Sorteo',
+  prizesAndOdds: 'Premios y probabilidades',
+  percent: '{{percent}} %',
+  left: 'Quedan {{left}} de {{supply}}',
+  inCollection: 'Ya tienes uno',
+  out: {
+    'sold-out': 'Agotado',
+    expired: 'Caducado',
+    retired: 'Ya no se entrega',
+    'already-held': 'Ya es tuyo',
+    'below-guarantee': 'No en esta tirada',
+  },
+  guaranteed: '{{rarity}} o mejor garantizado',
+  within_one: 'en esta tirada',
+  within_other: 'en {{count}} tiradas o menos',
+  guaranteeOut: 'sin existencias',
+  costs_one: 'Cada tirada cuesta {{count}} sello.',
+  costs_other: 'Cada tirada cuesta {{count}} sellos.',
+  stamps_one: '{{count}} sello',
+  stamps_other: '{{count}} sellos',
+  boxes_one: '{{count}} caja por abrir',
+  boxes_other: '{{count}} cajas por abrir',
+  open: 'Abrir la caja',
+  openAnother: 'Abrir otra',
+  play_one: 'Jugar por {{count}} sello',
+  play_other: 'Jugar por {{count}} sellos',
+  playAgain_one: 'Jugar otra vez por {{count}} sello',
+  playAgain_other: 'Jugar otra vez por {{count}} sellos',
+  stampsNeeded_one: 'Te falta {{count}} sello',
+  stampsNeeded_other: 'Te faltan {{count}} sellos',
+  getStamps: 'Mostrar mi código para un sello',
+  cardAfter: 'Tendrás {{stamps}} de {{goal}} sellos en tu tarjeta',
+  stampsAfter_one: 'Te quedará {{count}} sello',
+  stampsAfter_other: 'Te quedarán {{count}} sellos',
+  opened: 'Ya has abierto esta caja.',
+  nothingToWin: 'Aquí no queda nada que puedas ganar.',
+  history: 'Tus premios',
+  historyChance: '{{percent}} de probabilidad · {{when}}',
+  olderDraws: 'Ver premios anteriores',
+  skip: 'Toca para saltar',
+  serial: 'N.º {{serial}} de {{supply}}',
+  newToCollection: 'Nuevo en tu colección',
+  chance: '{{percent}} de probabilidad',
+  byGuarantee: 'Garantizado',
+  youWon: 'Has ganado {{name}}',
+  seeIt: 'Verlo en mi inventario',
+  seeNewOdds: 'Ver las nuevas probabilidades',
+  seeGuaranteed: 'Próxima tirada: {{rarity}} o mejor',
+  missed: 'Tu premio de {{name}}',
+}
 
-export const drawsRefusals: RefusalTexts<typeof refusals> = {}
+export const drawsRefusals: RefusalTexts<typeof refusals> = {
+  'odds-changed': 'Las probabilidades han cambiado. No se ha cobrado nada. Revísalas y vuelve a intentarlo.',
+  'nothing-to-win': 'Aquí no queda nada que puedas ganar. No se ha cobrado nada.',
+  'machine-paused': 'La tienda ha pausado esta máquina. Tus sellos están a salvo.',
+}

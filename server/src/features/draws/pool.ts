@@ -1,0 +1,89 @@
+import type { DrawOdds } from '@stamp/core/contract/draws'
+import {
+  oddsOf,
+  winnable,
+  type Candidate,
+  type DrawKind,
+  type DrawSetting,
+  type Odds,
+} from '@stamp/core/rules/draws'
+import { isHeldOnce } from '@stamp/core/rules/items'
+import type { PoolEntry } from '@stamp/core/rules/minting'
+import type { Reader } from '../../db/database'
+import { sql, type Sql } from '../../db/sql'
+import { readPlan } from '../../economy/quota'
+import { summaryOf, unitsLeft, type Template } from '../../economy/templates'
+import { hashOf } from '../../ids'
+import { refuse } from '../../refusal'
+
+type Prize = Template & Candidate & { inCollection: boolean }
+
+/** A box's or a machine's pool as it stands for one player. */
+export interface Pool {
+  setting: DrawSetting
+  odds: Odds<Prize>
+  weights: PoolEntry[]
+  /** Changes with the chances and the price, but not as stock merely runs lower. */
+  oddsVersion: string
+}
+
+export function kindOf({ type }: Template): DrawKind {
+  return type === 'mystery-box' || type === 'gacha' ? type : refuse('wrong-item-type')
+}
+
+export function prizeIdsOf(source: Template): string[] {
+  return source.gachaPool?.map((entry) => entry.templateId) ?? []
+}
+
+export function isUnexpired(now: Date): Sql {
+  return sql`(expires_at IS NULL OR expires_at > ${now})`
+}
+
+/** `prizes` are the pool's templates: locked for a draw, and merely read for showing the odds. */
+export async function readPool(
+  db: Reader,
+  userId: string,
+  source: Template,
+  prizes: Promise<Map<string, Template>>,
+  now: Date,
+): Promise<Pool> {
+  const [templates, held, last] = await Promise.all([
+    prizes,
+    db.rows<{ id: string }>(sql`
+      SELECT prize.id FROM unnest(${prizeIdsOf(source)}::uuid[]) prize (id), LATERAL (
+        SELECT FROM items WHERE owner_id = ${userId} AND template_id = prize.id
+          AND state IN ('owned', 'listed') AND ${isUnexpired(now)} LIMIT 1) held`),
+    db.row<{ misses: number }>(sql`SELECT misses FROM draws
+      WHERE user_id = ${userId} AND template_id = ${source.id} ORDER BY position DESC LIMIT 1`),
+  ])
+  const candidates = (source.gachaPool ?? []).flatMap(({ templateId, weight }): Prize[] => {
+    const template = templates.get(templateId)
+    if (!template) return []
+    const inCollection = held.some(({ id }) => id === templateId)
+    const heldOnce = inCollection && isHeldOnce(template.type)
+    return [{ ...template, weight, unitsLeft: unitsLeft(template), inCollection, heldOnce }]
+  })
+  const setting = { kind: kindOf(source), guarantee: source.guarantee, misses: last?.misses ?? 0, now }
+  const odds = oddsOf(candidates, setting)
+  const weights = winnable(odds).map(({ id, weight }) => ({ templateId: id, weight }))
+  return { setting, odds, weights, oddsVersion: hashOf(JSON.stringify([source.stampCost, weights])) }
+}
+
+export function shownOdds({ stampCost, guarantee }: Template, { odds, oddsVersion }: Pool): DrawOdds {
+  return {
+    oddsVersion,
+    stampCost,
+    prizes: odds.prizes.map((prize) => ({ ...prize, ...summaryOf(prize) })),
+    guarantee: guarantee && { ...guarantee, playsLeft: odds.playsToGuarantee },
+  }
+}
+
+/** A machine takes no stamps while its shop is closed or its quota overdrawn. A box always opens. */
+export async function isPaused(db: Reader, { type, merchantId }: Template, now: Date): Promise<boolean> {
+  if (type !== 'gacha' || merchantId === null) return false
+  const [plan, open] = await Promise.all([
+    readPlan(db, merchantId, now),
+    db.row(sql`SELECT id FROM merchants WHERE id = ${merchantId} AND status = 'active'`),
+  ])
+  return !open || plan.quotaLeft < 0
+}
