@@ -1,1 +1,3 @@
-export const achievementsRefusals = {} as const
+export const achievementsRefusals = {
+  'achievement-not-ready': [409, 'There is nothing to claim for this achievement.'],
+} as const

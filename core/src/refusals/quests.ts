@@ -1,1 +1,20 @@
-export const questsRefusals = {} as const
+export const questsRefusals = {
+  'quest-slots-full': [409, 'All {{slots}} of your quest slots are in use. Claim or abandon a quest first.'],
+  'quest-accepted': [409, 'You have already accepted this quest.'],
+  'quest-not-accepted': [409, 'Accept this quest first.'],
+  'quest-unfinished': [409, 'Finish every step first.'],
+  'quest-claimed': [409, 'You have already claimed this quest.'],
+  'quest-ended': [409, 'This quest has ended.'],
+  'quest-reward-gone': [409, 'This quest has no rewards left.'],
+  'quest-step-impossible': [409, 'A step of this quest needs a branch or an item that is gone.'],
+  'quest-paused': [409, 'The shop has paused this quest for new players.'],
+  'quest-step-repeated': [400, 'This repeats an earlier step. Raise that step’s number instead.'],
+  'quest-step-branch': [400, 'Choose one of your open branches.'],
+  'quest-step-coupon': [400, 'Only a coupon can be redeemed.'],
+  'quest-step-too-many': [400, 'One player can collect at most {{max}} of this item.'],
+  'quest-outlasts-reward': [
+    400,
+    'The reward expires before that day. Pick an earlier day or another reward.',
+  ],
+  'too-many-quests': [409, 'You can run {{limit}} quests at once. End one first.'],
+} as const

@@ -1,5 +1,5 @@
 import type { Area, NoParams } from '../../navigation/area'
-import { Unbuilt } from '../../navigation/Unbuilt'
+import { AchievementsScreen } from './AchievementsScreen'
 
 export interface AchievementsScreens {
   Achievements: NoParams
@@ -7,6 +7,6 @@ export interface AchievementsScreens {
 
 export const achievementsArea: Area<AchievementsScreens> = {
   screens: {
-    Achievements: { screen: () => Unbuilt, path: 'achievements' },
+    Achievements: { screen: () => AchievementsScreen, path: 'achievements' },
   },
 }

@@ -28,7 +28,7 @@ export async function readPin(db: Reader, branchId: string, viewerId: string): P
 }
 
 /** The box round a circle, and the same box a turn away for the part beyond the antimeridian. */
-function inBoxes({ lat, lng }: Point, radiusM: number): Sql {
+export function inBoxes({ lat, lng }: Point, radiusM: number): Sql {
   const angle = (radiusM + 1) / EARTH_RADIUS_M
   const high = angle / RADIANS
   const reachesPole = Math.abs(lat) + high >= 90
@@ -38,7 +38,7 @@ function inBoxes({ lat, lng }: Point, radiusM: number): Sql {
   return sql`(${box(lng)} OR ${box(lng > 0 ? lng - 360 : lng + 360)})`
 }
 
-function distanceFrom({ lat, lng }: Point): Sql {
+export function distanceFrom({ lat, lng }: Point): Sql {
   return sql`${2 * EARTH_RADIUS_M} * asin(least(1, sqrt(sin(radians(lat - ${lat}) / 2) ^ 2
     + ${Math.cos(lat * RADIANS)} * cos(radians(lat)) * sin(radians(lng - ${lng}) / 2) ^ 2)))`
 }

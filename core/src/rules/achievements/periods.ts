@@ -1,0 +1,2 @@
+export const PERIODS = ['daily', 'weekly', 'milestone', 'seasonal'] as const
+export type Period = (typeof PERIODS)[number]
