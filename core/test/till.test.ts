@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { codeProblem, isNewSighting, type Sighting } from '../src/rules/till'
+import { codeProblem, codeToShow, isNewSighting, type Sighting } from '../src/rules/till'
 
 test.each([
   [' rg-7ok l m4tx ', null],
@@ -13,6 +13,17 @@ test.each([
   ['https://example.com', 'code-format'],
 ])('%j has the problem %s', (typed, problem) => {
   expect(codeProblem(typed)).toBe(problem)
+})
+
+test('with no signal, every unused code is shown before any is shown again', () => {
+  const hand = ['a', 'b', 'used', 'c'].map((code) => ({
+    code,
+    expiresAt: '2027-03-17T12:00:00Z',
+    used: code === 'used',
+  }))
+  const shown = ['b']
+  while (shown.length < 4) shown.push(codeToShow(hand, shown) ?? '')
+  expect(shown).toEqual(['b', 'a', 'c', 'b'])
 })
 
 function scansAmong(sightings: Sighting[]) {

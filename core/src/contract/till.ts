@@ -11,7 +11,11 @@ const typedCode = z.string().max(200).overwrite(cleanCode)
 const atTill = z.object({ branchId: id })
 const ownBranch = byId.extend({ branchId: id })
 
-const profileCode = z.object({ code: z.string(), expiresAt: instant })
+const profileCode = z.object({
+  code: z.string(),
+  expiresAt: instant,
+  used: z.boolean().describe('A till has given to it, so it works only there and only briefly.'),
+})
 export type ProfileCode = z.infer<typeof profileCode>
 
 const place = z.object({
@@ -101,10 +105,16 @@ export const tillRoutes = {
     output: profileCode,
   },
   'GET /me/profile-codes': {
-    summary: 'The newest few profile codes that no till has used.',
+    summary: 'The newest few unused profile codes, and any that a till is still using.',
     access: 'user',
     input: nothing,
     output: listOf(profileCode),
+  },
+  'POST /me/profile-codes': {
+    summary: 'Top up the profile codes in hand, replacing those that end soon.',
+    access: 'user',
+    input: nothing,
+    output: nothing,
   },
   'GET /merchants/:id/tills': {
     summary: 'The open branches, each of which has a till.',

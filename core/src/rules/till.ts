@@ -27,7 +27,7 @@ export const PAIRING = { codeLength: 8, lifeMs: 10 * MINUTE_MS } as const
 export const ENTRY_METHODS = ['scan', 'type', 'photo'] as const
 export type EntryMethod = (typeof ENTRY_METHODS)[number]
 
-export const CODE_LENGTH = CODE_PREFIX.length + CODE_BODY_LENGTH
+const CODE_LENGTH = CODE_PREFIX.length + CODE_BODY_LENGTH
 
 export type CodeProblem = 'code-length' | 'code-format'
 
@@ -36,6 +36,11 @@ export function codeProblem(typed: string): CodeProblem | null {
   const code = cleanCode(typed)
   if (CODE_PATTERN.test(code)) return null
   return /^[A-Z0-9]*$/.test(code) && code.length !== CODE_LENGTH ? 'code-length' : 'code-format'
+}
+
+export function isUnfinishedCode(typed: string): boolean {
+  const code = cleanCode(typed)
+  return code.startsWith(CODE_PREFIX) && code.length < CODE_LENGTH
 }
 
 export interface ProfileCodeUse {
@@ -52,6 +57,28 @@ export function profileCodeState(
   if (code.usedAt === null) return now.getTime() < Date.parse(code.expiresAt) ? 'usable' : 'expired'
   const inGrace = now.getTime() < Date.parse(code.usedAt) + PROFILE_CODE.graceMs
   return inGrace && code.usedAtBranchId === branchId ? 'usable' : 'spent'
+}
+
+interface HeldCode {
+  code: string
+  expiresAt: string
+  used: boolean
+}
+
+export function codesToTopUp(hand: HeldCode[], now: Date): number {
+  const lasting = hand.filter(
+    (held) => !held.used && Date.parse(held.expiresAt) - now.getTime() > PROFILE_CODE.renewWithinMs,
+  )
+  return Math.max(0, PROFILE_CODE.inHand - lasting.length)
+}
+
+/**
+ * With no signal the phone cannot know which codes a till has used, so it shows the one that it showed
+ * longest ago, or never. `shown` runs from the earliest to the latest.
+ */
+export function codeToShow(hand: HeldCode[], shown: string[]): string | undefined {
+  const unused = hand.filter((held) => !held.used).map((held) => held.code)
+  return unused.sort((one, other) => shown.indexOf(one) - shown.indexOf(other))[0]
 }
 
 /** What a staff device may give without the owner opening it to them. */

@@ -1,5 +1,3 @@
-import { readPixels } from './pixels'
-
 /** Frames take turns at these widths: the first suits a code held close, the second one further off. */
 const WIDTHS = [400, 720]
 
@@ -9,6 +7,7 @@ class QrDetector {
   private readonly canvas = document.createElement('canvas')
 
   async detect(frame: ImageBitmap): Promise<object[]> {
+    const { readPixels } = await import('./decode')
     const width = Math.min(frame.width, WIDTHS[this.frames++ % WIDTHS.length] ?? 0)
     const height = Math.round((frame.height * width) / frame.width)
     const context = Object.assign(this.canvas, { width, height }).getContext('2d', {

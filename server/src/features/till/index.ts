@@ -15,7 +15,7 @@ import { grant } from './grants'
 import { ownersLog, todaysLog } from './log'
 import { lookUp } from './lookup'
 import { openLink, readLink, renewLink } from './printed-links'
-import { createProfileCode, forgetProfileCodes, listProfileCodes } from './profile-codes'
+import { createProfileCode, forgetProfileCodes, listProfileCodes, topUpProfileCodes } from './profile-codes'
 import { redeem } from './redemptions'
 import { listGrantable, listTills, readTill } from './setup'
 import { undo } from './undo'
@@ -33,6 +33,7 @@ export const till: Feature = {
   handlers: {
     'POST /me/profile-code': createProfileCode,
     'GET /me/profile-codes': listProfileCodes,
+    'POST /me/profile-codes': topUpProfileCodes,
     'GET /merchants/:id/tills': listTills,
     'GET /till': readTill,
     'GET /till/items': listGrantable,

@@ -1,0 +1,222 @@
+import { mkdtempSync, renameSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { spacedCode } from '@stamp/core/rules/codes'
+import type { Page } from 'playwright-core'
+import sharp from 'sharp'
+import { afterAll, expect, test } from 'vitest'
+import { readQrInPhoto } from '../app/src/device/qr/decode'
+import { openPhoto } from '../bench/sharp-photo'
+import { addBranch, giveCoupon, heldBy, profileCodeOf, tillOf } from '../server/test/support/till'
+import { expectAccessible, fill, see, seeNo, shot, tap, text, useApp } from './support'
+import { photoOf, photoOfCode } from './support/qr-pictures'
+
+const { world, open } = useApp()
+const folder = mkdtempSync(join(tmpdir(), 'till-camera-'))
+const camera = join(folder, 'view.mjpeg')
+afterAll(() => rmSync(folder, { recursive: true }))
+
+/** The camera sees this from the next time it is switched on. */
+function holdUp(jpeg: Buffer) {
+  writeFileSync(`${camera}.next`, jpeg)
+  renameSync(`${camera}.next`, camera)
+}
+
+async function cafe() {
+  const shop = await world.shop()
+  const stamp = await shop.mint('stamp')
+  const coupon = await shop.mint('coupon', { name: 'Free flat white', terms: 'Any size. Not on Sundays.' })
+  await shop.owner.call('POST /merchants/:id/stamp-cards', {
+    id: shop.merchantId,
+    stampsRequired: 10,
+    rewardTemplateId: coupon,
+  })
+  return { shop, stamp, coupon, player: await world.player() }
+}
+
+function countLookUps(page: Page) {
+  const sent: unknown[] = []
+  page.on('request', (request) => request.url().endsWith('/till/lookup') && sent.push(request))
+  return () => sent.length
+}
+
+/** As a barcode scanner does: into whatever has the focus. */
+async function keyIn(page: Page, code: string) {
+  await page.keyboard.type(code)
+  await page.keyboard.press('Enter')
+}
+
+test('a typed coupon is "Valid" once, then "Already used", and an undo brings it back', async () => {
+  const { shop, coupon, player } = await cafe()
+  const { code } = await giveCoupon(world, player, coupon)
+  const page = await open(shop.owner, { path: 'till' })
+  const lookUps = countLookUps(page)
+  await see(page, /^The camera is blocked/)
+  await tap(page, 'Type', 'tab')
+
+  await keyIn(
+    page,
+    ` rg-${code.slice(2, 6)} ${code.slice(6, 9)}`.replaceAll('0', 'o').replaceAll('1', 'l').toLowerCase(),
+  )
+  await see(page, /This one has 9/)
+  expect(lookUps()).toBe(0)
+  await keyIn(page, code.slice(9))
+  await see(page, `Valid – Free flat white, @${player.handle}`)
+  await see(page, 'Terms: Any size. Not on Sundays.')
+  await shot(page, 'till-valid')
+  await tap(page, 'Confirm')
+  await see(page, `Redeemed Free flat white for @${player.handle}`)
+
+  await keyIn(page, code)
+  await see(page, 'Already used')
+  await see(page, /at Quay Street$/)
+  await shot(page, 'till-already-used')
+  await expectAccessible(page)
+
+  await keyIn(page, 'RG00000000')
+  await see(page, 'Not valid here')
+  await tap(page, /^Undo: Free flat white/)
+  await tap(page, 'Undo')
+  await see(page, /^Undone · /)
+  expect(await heldBy(player, coupon)).toBe(1)
+})
+
+test('a photographed coupon is found, and a blurred photo leads to the typed field', async () => {
+  const { shop, coupon, player } = await cafe()
+  const { code } = await giveCoupon(world, player, coupon)
+  holdUp(await photoOfCode(code, { blur: 1.5 }))
+  const page = await open(shop.owner, { path: 'till', camera, theme: 'light' })
+  const photograph = async () => {
+    await tap(page, 'Photo', 'tab')
+    await page.waitForFunction(() => document.querySelector('video')?.readyState === 4)
+    await tap(page, 'Take photo')
+  }
+  await photograph()
+  await see(page, 'The photo could not be read. Type the code instead.')
+  await page.getByRole('textbox', { name: 'RG code' }).waitFor()
+
+  holdUp(await photoOfCode(code))
+  await photograph()
+  await see(page, `Valid – Free flat white, @${player.handle}`)
+  await shot(page, 'till-photo')
+  await tap(page, 'Confirm')
+  await see(page, /^Redeemed /)
+  expect(await tillOf(shop).log()).toMatchObject([{ method: 'photo' }])
+})
+
+test("a player's screen, scanned with no signal, takes one tap and gives one stamp", async () => {
+  const { shop, stamp, player } = await cafe()
+  const phone = await open(player, { path: 'code' })
+  const qr = phone.getByRole('img', { name: 'Your code as a QR code' })
+  const shownCode = () => text(phone, /^RG \w{4} \w{4}$/).innerText()
+  const first = await shownCode()
+  await shot(phone, 'profile-code')
+  await phone.context().setOffline(true)
+  await tap(phone, 'Show another code')
+  await seeNo(phone, first)
+
+  holdUp(await photoOf(await qr.screenshot()))
+  const page = await open(shop.owner, { path: 'till', camera })
+  const lookUps = countLookUps(page)
+  await see(page, '0 of 10 for Free flat white')
+  await shot(page, 'till-customer')
+  await expectAccessible(page)
+  await tap(page, 'Give stamp')
+  await see(page, `Gave 1 stamp to @${player.handle}`)
+  await see(page, '1 of 10 for Free flat white')
+  await page.getByRole('button', { name: /^Undo: 1 stamp/ }).waitFor()
+  await shot(page, 'till-stamped')
+  expect(lookUps()).toBeLessThanOrEqual(1)
+  expect(await heldBy(player, stamp)).toBe(1)
+
+  const badge = await shop.mint('badge', { name: 'Early bird' })
+  await tap(page, 'Give them something more')
+  await tap(page, 'Choose another item')
+  await tap(page, /Early bird/)
+  await fill(page, 'Note for the customer (optional)', 'First in, every day')
+  await tap(page, 'Give Early bird')
+  await see(page, `Gave Early bird to @${player.handle}`)
+  expect((await player.call('GET /inventory', { type: 'badge' })).items).toMatchObject([
+    { templateId: badge, note: 'First in, every day' },
+  ])
+})
+
+test('a device is paired, gives stamps once despite a lost reply, shows in the log, and is revoked', async () => {
+  const { shop, stamp, player } = await cafe()
+  await addBranch(shop)
+  const owner = await open(shop.owner, { path: `shop/branches/${shop.branchId}/devices` })
+  await tap(owner, 'Pair a device')
+  await fill(owner, 'Label', 'Terrace')
+  await tap(owner, 'Get a pairing code')
+  const pairingCode = await text(owner, /^[0-9A-Z]{4} [0-9A-Z]{4}$/).innerText()
+  await shot(owner, 'devices-pairing')
+
+  const device = await open(null)
+  await tap(device, 'Use this device as a shop’s till')
+  await fill(device, 'Pairing code', pairingCode.toLowerCase())
+  await tap(device, 'Pair')
+  await tap(device, 'Type', 'tab')
+  await keyIn(device, await profileCodeOf(player))
+  await tap(device, 'More: Quantity')
+  await device.route('**/till/grants', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+  await tap(device, 'Give 2 stamps')
+  await see(device, 'Connect to continue')
+  await tap(device, 'Give 2 stamps')
+  await see(device, `Gave 2 stamps to @${player.handle}`)
+  expect(await heldBy(player, stamp)).toBe(2)
+  await shot(device, 'device-till')
+
+  await seeNo(owner, pairingCode)
+  await tap(owner, /Terrace/)
+  await tap(owner, 'Revoke')
+  await see(owner, 'Revoke Terrace?')
+  await tap(owner, 'Revoke')
+  await see(device, 'Use this device as a shop’s till')
+
+  await owner.goto('/app/till/log')
+  await see(owner, '2 stamps · 0 coupons · 0 other items')
+  await shot(owner, 'till-log')
+  await tap(owner, /^Branch: Quay Street/)
+  await tap(owner, /Station Square/)
+  await see(owner, 'Nothing on this day')
+})
+
+test('the printed page leads a customer, after signing in, to their code and coupons, until it is renewed', async () => {
+  const { shop, coupon, player } = await cafe()
+  await shop.owner.call('PATCH /merchants/:id', { id: shop.merchantId, name: 'Bean <b>&</b> Leaf' })
+  const { code } = await giveCoupon(world, player, coupon)
+  const owner = await open(shop.owner, { path: `shop/branches/${shop.branchId}/qr` })
+  await tap(owner, 'Print')
+  await shot(owner, 'branch-qr')
+  const sheet = owner.frameLocator('#page-to-print')
+  expect(await sheet.locator('h1').textContent()).toBe('Bean <b>&</b> Leaf')
+  const printed = await sheet.locator('svg').evaluate((svg) => svg.outerHTML)
+  const link = await readQrInPhoto(
+    await openPhoto(await sharp(Buffer.from(printed)).resize(800).png().toBuffer()),
+  )
+
+  const phone = await open(null, { path: link?.split('/app/')[1] })
+  await phone.getByRole('textbox').fill(player.email)
+  await phone.keyboard.press('Enter')
+  await see(phone, /6-digit|six-digit/)
+  await phone.getByRole('textbox').nth(5).waitFor()
+  await phone.keyboard.type('123456')
+  await see(phone, 'Coupons to use here')
+  await see(phone, /^RG \w{4} \w{4}$/)
+  await shot(phone, 'counter')
+  await tap(phone, /^Free flat white/)
+  await see(phone, spacedCode(code))
+
+  // The coupon in the dark theme: version 2 is 25 modules, so a margin of 4 is 4/33 of the white square.
+  const picture = await phone.getByRole('img', { name: /QR/ }).last().screenshot()
+  const { width } = await sharp(picture).metadata()
+  const { info } = await sharp(picture).trim({ background: 'white' }).toBuffer({ resolveWithObject: true })
+  expect(((width - info.width) / 2 / width) * 33).toBeCloseTo(4, 0)
+  expect((await readQrInPhoto(await openPhoto(picture)))?.trim()).toBe(code)
+
+  await tap(owner, 'Renew link')
+  await tap(owner, 'Renew link')
+  await see(owner, 'Link renewed. Print the new page.')
+  await phone.goto(link ?? '')
+  await see(phone, 'This link no longer works')
+})
