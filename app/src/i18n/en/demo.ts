@@ -1,1 +1,19 @@
-export const demo = {} as const
+export const demo = {
+  title: 'Demo',
+  panel: 'Demo controls',
+  intro: 'The town and its shops are made up, and nothing is kept when the demo stops.',
+  noPosition: 'This is a demo, so it also works without your location.',
+  dropIn: 'Put me in the sample town',
+  samples: 'Give me sample items',
+  samplesHint: 'Stamps, a coupon, a box and more to try',
+  nextDay: 'Move to the next day',
+  nextDayHint: 'Twice in a row misses a day',
+  nowIs: 'It is now {{weekday}}, {{date}}.',
+  shops: 'Walk to a shop, or run it',
+  walk: 'Walk to {{place}}',
+  own: 'Be owner',
+  ownSpoken: 'Be the owner of {{name}}',
+  back: 'Switch back to my player',
+  dashboard: 'You are this shop’s owner now. The Demo button on the map switches you back.',
+  realPosition: 'Use my real position',
+} as const

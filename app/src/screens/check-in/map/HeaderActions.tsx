@@ -1,0 +1,24 @@
+import type { Standing } from '@stamp/core/contract/check-in'
+import type { ReactElement } from 'react'
+import { IconButton, Pill } from '../../../components'
+import { Flame } from '../../../components/art'
+import { formatNumber, t } from '../../../i18n'
+import { go } from '../../../navigation/go'
+import { useMe } from '../../../state'
+
+export function HeaderActions({ today }: { today: Standing | undefined }): ReactElement {
+  const me = useMe()
+  const count = today?.streakDays ?? me.streakDays
+  return (
+    <>
+      <IconButton icon="maximize" label={t('checkIn.map.myCode')} onPress={() => go.to('ProfileCode')} />
+      <IconButton icon="bell" label="Inbox" onPress={() => go.to('Inbox')} />
+      <Pill
+        leading={<Flame size={18} lit={count > 0} />}
+        label={formatNumber(count)}
+        spokenLabel={t('checkIn.map.streak', { count })}
+        onPress={() => go.to('Streak')}
+      />
+    </>
+  )
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { HAS_MAP } from '../../../components/map/MapCanvas'
+import { isBlocked } from '../../../state/position'
+import { makeStyles } from '../../../theme'
+import { Moment } from '../moment/Moment'
+import { useSurroundings } from '../surroundings'
+import { useCheckIn } from '../useCheckIn'
+import { PinSheet } from './PinSheet'
+import { ShopList, type ListKind } from './ShopList'
+import { ShopMap } from './ShopMap'
+import { useChosenShop } from './useChosenShop'
+
+export function MapScreen({ branchId }: { branchId?: string }): ReactElement {
+  const styles = useStyles()
+  const around = useSurroundings()
+  const flow = useCheckIn(around.today)
+  const choice = useChosenShop(around, branchId)
+  const [list, setList] = useState<ListKind | null>(null)
+  const isDenied = isBlocked(around.access)
+  const canMap = HAS_MAP && !isDenied
+
+  return (
+    <View style={styles.screen}>
+      {canMap && list === null ? (
+        <ShopMap around={around} choice={choice} onList={setList} />
+      ) : (
+        <ShopList
+          around={around}
+          kind={around.fix ? (list ?? 'nearby') : 'city'}
+          onKind={setList}
+          onMap={canMap ? () => setList(null) : undefined}
+          onChoose={choice.choose}
+        />
+      )}
+      {choice.shop && (
+        <PinSheet
+          shop={choice.shop}
+          today={around.today}
+          flow={flow}
+          disabled={isDenied}
+          onClose={choice.clear}
+        />
+      )}
+      {flow.success && <Moment {...flow.success} onClose={flow.dismiss} />}
+    </View>
+  )
+}
+
+const useStyles = makeStyles(({ color }) => ({ screen: { flex: 1, backgroundColor: color.page } }))

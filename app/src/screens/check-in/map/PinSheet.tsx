@@ -1,0 +1,87 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import type { ComponentProps, ReactElement } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Icon, IconButton, Text, Touchable, useBottomClearance } from '../../../components'
+import { ShopLogo } from '../../../components/art'
+import { t } from '../../../i18n'
+import { go } from '../../../navigation/go'
+import { makeStyles, useTheme } from '../../../theme'
+import { MerchantQuests } from '../../quests/MerchantQuests'
+import { CheckInButton } from '../CheckInButton'
+import { whereabouts } from '../words'
+
+type PinSheetProps = ComponentProps<typeof CheckInButton> & { onClose: () => void }
+
+export function PinSheet({ onClose, ...button }: PinSheetProps): ReactElement {
+  const styles = useStyles()
+  const { size } = useTheme()
+  const { top } = useSafeAreaInsets()
+  const paddingBottom = useBottomClearance()
+  const { shop } = button
+  return (
+    <BottomSheet
+      enablePanDownToClose
+      onClose={onClose}
+      topInset={top + size.touch}
+      // By default the sheet is one "adjustable" element, which hides its buttons from a screen reader.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <View style={styles.header}>
+          <Touchable
+            accessibilityHint={t('checkIn.map.openShop', { name: shop.merchantName })}
+            onPress={() => go.to('Merchant', { merchantId: shop.merchantId })}
+            style={styles.shop}
+          >
+            <ShopLogo logoUrl={shop.logoUrl} category={shop.category} size={48} />
+            <View style={styles.names}>
+              <Text variant="name" numberOfLines={2}>
+                {shop.merchantName}
+              </Text>
+              <Text variant="caption">{whereabouts(shop)}</Text>
+            </View>
+            <Icon name="chevron-right" />
+          </Touchable>
+          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+        </View>
+        <MerchantQuests merchantId={shop.merchantId} compact />
+        <CheckInButton key={shop.id} {...button} />
+      </BottomSheetScrollView>
+    </BottomSheet>
+  )
+}
+
+function SheetBackground(): ReactElement {
+  return <View style={useStyles().background} />
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />
+}
+
+const useStyles = makeStyles(({ color, radius, space }) => ({
+  background: {
+    position: 'absolute',
+    inset: 0,
+    borderTopLeftRadius: space.xl,
+    borderTopRightRadius: space.xl,
+    backgroundColor: color.tray,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.pill,
+    backgroundColor: color.muted,
+  },
+  content: { gap: space.md, paddingHorizontal: space.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  shop: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  names: { flexShrink: 1 },
+}))

@@ -1,0 +1,151 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  Pill,
+  Text,
+  useBottomClearance,
+} from '../../../components'
+import { CATEGORY_ICONS } from '../../../components/art'
+import { MapCanvas } from '../../../components/map/MapCanvas'
+import { PinDisc } from '../../../components/map/PinDisc'
+import type { MapMarker } from '../../../components/map/types'
+import { t } from '../../../i18n'
+import { useOnline } from '../../../state'
+import { makeStyles, useTheme } from '../../../theme'
+import { DemoButton, DemoInvitation } from '../../demo/DemoButton'
+import type { Shop, Surroundings } from '../surroundings'
+import { whereabouts } from '../words'
+import { HeaderActions } from './HeaderActions'
+import { Notices } from './Notices'
+import { useAddShop, type ListKind } from './ShopList'
+import { useCamera } from './useCamera'
+import type { Choice } from './useChosenShop'
+
+/** About what the header and an open sheet cover. */
+const COVERED = { top: 130, sheet: 230 }
+const LOOKS = { near: 'solid', far: 'outline', visited: 'quiet' } as const
+const LAYERS = { visited: 1, far: 2, near: 3, chosen: 4 }
+
+interface ShopMapProps {
+  around: Surroundings
+  choice: Choice
+  onList: (kind: ListKind) => void
+}
+
+function markerOf(shop: Shop, choice: Choice): MapMarker {
+  const { id, state, category, merchantName: name } = shop
+  const chosen = id === choice.shop?.id
+  return {
+    id,
+    point: shop,
+    label: t('checkIn.map.pin', { name, place: whereabouts(shop), state: t(`checkIn.map.state.${state}`) }),
+    view: (
+      <PinDisc
+        icon={state === 'visited' ? 'check' : CATEGORY_ICONS[category]}
+        look={LOOKS[state]}
+        chosen={chosen}
+      />
+    ),
+    look: `${state} ${chosen}`,
+    layer: LAYERS[chosen ? 'chosen' : state],
+    onPress: () => choice.choose(shop),
+  }
+}
+
+export function ShopMap({ around, choice, onList }: ShopMapProps): ReactElement {
+  const styles = useStyles()
+  const { space } = useTheme()
+  const { top } = useSafeAreaInsets()
+  const clearance = useBottomClearance()
+  const isOnline = useOnline()
+  const addShop = useAddShop()
+  const [camera, recentre] = useCamera(around, choice.spotlight)
+  const { fix, shops, nearby } = around
+  const linked = choice.shop && !shops.includes(choice.shop) ? [choice.shop] : []
+  const browse = { label: t('checkIn.map.browse'), onPress: () => onList('city') }
+
+  return (
+    <>
+      {camera && (
+        <MapCanvas
+          camera={camera}
+          me={fix}
+          markers={[...shops, ...linked].map((shop) => markerOf(shop, choice))}
+          inset={{ top: top + COVERED.top, bottom: clearance + (choice.shop ? COVERED.sheet : 0) }}
+          onPress={choice.clear}
+        />
+      )}
+      <View style={[styles.controls, { paddingTop: top + space.lg, paddingBottom: clearance }]}>
+        <View style={styles.header}>
+          <Text variant="title" numberOfLines={1} style={styles.title}>
+            {t('checkIn.map.title')}
+          </Text>
+          <HeaderActions today={around.today} />
+        </View>
+        <Notices around={around} />
+        {isOnline && nearby.error && !nearby.fetching && (
+          <Banner
+            tone="error"
+            message={nearby.error.message}
+            action={{ label: t('common.retry'), onPress: nearby.refetch }}
+          />
+        )}
+        <View style={styles.tools}>
+          <View style={styles.badges}>
+            <DemoButton />
+            {!isOnline && <Pill tone="muted" icon="wifi-off" label={t('common.offline')} />}
+            {nearby.hasMore && (
+              <Pill icon="plus" label={t('checkIn.map.morePins')} onPress={nearby.loadMore} />
+            )}
+          </View>
+          {fix && <IconButton icon="crosshair" label={t('checkIn.map.recentre')} onPress={recentre} />}
+          <IconButton icon="list" label={t('checkIn.map.showList')} onPress={() => onList('nearby')} />
+        </View>
+        {!camera && (
+          <View style={styles.middle}>
+            <EmptyState
+              icon="navigation"
+              title={t('checkIn.map.locating')}
+              message={t('checkIn.map.locatingHint')}
+              action={browse}
+            />
+            <DemoInvitation />
+          </View>
+        )}
+        {nearby.data?.items.length === 0 && !choice.shop && (
+          <Card style={styles.empty}>
+            <Text variant="section">{t('checkIn.map.empty')}</Text>
+            <Text tone="muted">{t('checkIn.map.emptyHint')}</Text>
+            <Button {...browse} />
+            <Button variant="quiet" {...addShop} />
+          </Card>
+        )}
+      </View>
+    </>
+  )
+}
+
+const useStyles = makeStyles(({ color, space }) => ({
+  controls: { flex: 1, gap: space.sm, paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, pointerEvents: 'box-none' },
+  // The halo keeps it readable over a phone's street map.
+  title: { flex: 1, textShadowColor: color.page, textShadowRadius: 6 },
+  tools: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, pointerEvents: 'box-none' },
+  badges: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    minHeight: 44,
+    pointerEvents: 'box-none',
+  },
+  middle: { flex: 1, justifyContent: 'center' },
+  empty: { marginTop: 'auto', padding: space.lg, paddingBottom: space.sm },
+}))
