@@ -1,5 +1,7 @@
 import type { Area, NoParams } from '../../navigation/area'
-import { Unbuilt } from '../../navigation/Unbuilt'
+import { GoldStoreScreen } from './GoldStoreScreen'
+import { PlanScreen } from './PlanScreen'
+import { ReceiptResender } from './ReceiptResender'
 
 export interface BillingScreens {
   GoldStore: NoParams
@@ -8,7 +10,8 @@ export interface BillingScreens {
 
 export const billingArea: Area<BillingScreens> = {
   screens: {
-    GoldStore: { screen: () => Unbuilt, path: 'gold' },
-    Plan: { screen: () => Unbuilt, path: 'shop/plan' },
+    GoldStore: { screen: () => GoldStoreScreen, path: 'gold' },
+    Plan: { screen: () => PlanScreen, path: 'shop/plan' },
   },
+  overlay: () => ReceiptResender,
 }

@@ -1,14 +1,17 @@
 import type { Area, NoParams } from '../../navigation/area'
-import { Unbuilt } from '../../navigation/Unbuilt'
+import { ChooseGiftScreen, GiftScreen } from './GiftScreen'
+import { PartyScreen } from './PartyScreen'
 
 export interface PartyScreens {
   Party: NoParams
-  Gift: { itemId: string }
+  ChooseGift: { toUserId: string }
+  Gift: { itemId: string; toUserId?: string }
 }
 
 export const partyArea: Area<PartyScreens> = {
   screens: {
-    Party: { screen: () => Unbuilt, path: 'party' },
-    Gift: { screen: () => Unbuilt, path: 'gift/:itemId' },
+    Party: { screen: () => PartyScreen, path: 'party' },
+    ChooseGift: { screen: () => ChooseGiftScreen, path: 'party/gift/:toUserId' },
+    Gift: { screen: () => GiftScreen, path: 'gift/:itemId' },
   },
 }

@@ -2,7 +2,7 @@ import { runCommand } from '../../command/run'
 import { sql } from '../../db/sql'
 import type { Feature } from '../../http/feature'
 import { browse, itemSale, listingDetail, myListings } from './listings'
-import { buy, cancel, cancelListings, list } from './trade'
+import { buy, cancel, cancelAllOfDeleted, cancelExpired, list } from './trade'
 
 export const market: Feature = {
   handlers: {
@@ -15,16 +15,12 @@ export const market: Feature = {
     'POST /listings/:id/cancel': cancel,
   },
   constraints: { listings_one_per_item: 'item-listed' },
-  onAccountDeleted: (tx, player) => cancelListings(tx, player, sql`true`),
+  onAccountDeleted: cancelAllOfDeleted,
   async sweep(services, now) {
     const sellers = await services.db.rows<{ sellerId: string }>(
       sql`SELECT DISTINCT seller_id FROM listings WHERE state = 'open' AND expires_at <= ${now}`,
     )
-    for (const { sellerId } of sellers) {
-      await runCommand(services, async (tx) =>
-        cancelListings(tx, await tx.lockPlayer(sellerId), sql`expires_at <= ${tx.now}`),
-      )
-    }
+    for (const { sellerId } of sellers) await runCommand(services, (tx) => cancelExpired(tx, sellerId))
   },
   audit: {
     "An open listing's item is not its seller's, or is not listed": sql`

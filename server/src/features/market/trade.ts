@@ -1,5 +1,4 @@
 import type { Listing } from '@stamp/core/contract/market'
-import { hasExpired } from '@stamp/core/rules/items'
 import { buyingObstacle, splitPrice } from '@stamp/core/rules/market'
 import { rankForXp } from '@stamp/core/rules/ranks'
 import type { Command } from '../../command/command'
@@ -68,17 +67,22 @@ export const buy: Handler<'POST /listings/:id/buy'> = ({ command, caller, input 
     return { ...listing, state: 'sold' as const }
   })
 
-/** Cancels those of a locked seller's open listings that match, and frees their items. */
-export async function cancelListings(tx: Command, seller: Player, matching: Sql): Promise<void> {
-  const items = await tx.rows<Item>(sql`
+/** Cancels those of a locked seller's open listings that match, and gives their items, still listed. */
+function cancelListings(tx: Command, seller: Player, matching: Sql): Promise<Item[]> {
+  return tx.rows(sql`
     WITH cancelled AS (
       UPDATE listings SET state = 'cancelled', closed_at = ${tx.now}
       WHERE seller_id = ${seller.id} AND state = 'open' AND ${matching} RETURNING item_id)
     SELECT i.* FROM items i JOIN cancelled ON i.id = cancelled.item_id WHERE i.state = 'listed'`)
-  const expired = items.filter((item) => hasExpired(item, tx.now))
-  const usable = items.filter((item) => !hasExpired(item, tx.now))
-  setItemState(tx, expired, 'expired', { reason: 'expiry' })
-  setItemState(tx, usable, 'owned', { reason: 'unlisting' })
+}
+
+export async function cancelExpired(tx: Command, sellerId: string): Promise<void> {
+  const items = await cancelListings(tx, await tx.lockPlayer(sellerId), sql`expires_at <= ${tx.now}`)
+  setItemState(tx, items, 'expired', { reason: 'expiry' })
+}
+
+export async function cancelAllOfDeleted(tx: Command, seller: Player): Promise<void> {
+  setItemState(tx, await cancelListings(tx, seller, sql`true`), 'expired', { reason: 'account-deleted' })
 }
 
 export const cancel: Handler<'POST /listings/:id/cancel'> = ({ command, caller, input }) =>
@@ -87,6 +91,7 @@ export const cancel: Handler<'POST /listings/:id/cancel'> = ({ command, caller, 
     const listing = await readListing(tx, seller.id, input.id, tx.now)
     if (listing.sellerId !== seller.id) refuse('not-allowed')
     requireOpen(listing)
-    await cancelListings(tx, seller, sql`id = ${listing.id}`)
+    const items = await cancelListings(tx, seller, sql`id = ${listing.id}`)
+    setItemState(tx, items, 'owned', { reason: 'unlisting' })
     return { ...listing, state: 'cancelled' as const }
   })
