@@ -25,7 +25,6 @@ export type Listing = z.infer<typeof listing>
 const listingDetail = listing.extend({
   description: z.string(),
   terms: z.string(),
-  stampCost: z.int().nullable(),
   /** True for a badge or a gacha pass of which the caller already holds one. */
   alreadyHeld: z.boolean(),
 })

@@ -21,8 +21,6 @@ export const market = {
   terms: 'Terms',
   serial: 'No. {{serial}} of {{supply}}',
   expires: 'Expires {{date}}',
-  playCost_one: 'Each play costs {{count}} stamp',
-  playCost_other: 'Each play costs {{count}} stamps',
   reportItem: 'Report this item',
   reportSeller: 'Report the seller',
   buy: 'Buy',

@@ -14,8 +14,9 @@ export const party = {
   inviteCode: 'Invite code',
   inviteHint: 'Any member can find it under Members.',
   codeLength: 'An invite code has {{length}} letters and digits.',
-  copy: 'Copy invite code',
-  copied: 'Invite code copied',
+  share: 'Share the invite code',
+  invitation: 'Join {{name}}, my party in Loyalty Stamp, with the code {{inviteCode}}',
+  copied: 'Invitation copied',
   view: {
     feed: 'Activity',
     members: 'Members',

@@ -25,8 +25,6 @@ export const market: Translation<typeof english> = {
   terms: 'Condiciones',
   serial: 'N.º {{serial}} de {{supply}}',
   expires: 'Caduca el {{date}}',
-  playCost_one: 'Cada jugada cuesta {{count}} sello',
-  playCost_other: 'Cada jugada cuesta {{count}} sellos',
   reportItem: 'Denunciar este objeto',
   reportSeller: 'Denunciar al vendedor',
   buy: 'Comprar',
@@ -71,5 +69,5 @@ export const marketRefusals: RefusalTexts<typeof refusals> = {
   'own-listing': 'No puedes comprar tu propio anuncio.',
   'rank-too-low': 'Alcanza el rango {{minRank}} para comprar este objeto.',
   'gold-owed': 'Un reembolso dejó tu oro por debajo de cero. Recárgalo para volver a comprar en el mercado.',
-  'shop-not-trading': 'La tienda de este objeto no está abierta, así que no se puede vender.',
+  'shop-not-open': 'La tienda de este objeto no está abierta, así que no se puede vender.',
 }

@@ -18,8 +18,9 @@ export const party: Translation<typeof english> = {
   inviteCode: 'Código de invitación',
   inviteHint: 'Cualquier miembro lo encuentra en Miembros.',
   codeLength: 'Un código de invitación tiene {{length}} letras y cifras.',
-  copy: 'Copiar el código de invitación',
-  copied: 'Código de invitación copiado',
+  share: 'Compartir el código de invitación',
+  invitation: 'Únete a {{name}}, mi grupo en Loyalty Stamp, con el código {{inviteCode}}',
+  copied: 'Invitación copiada',
   view: {
     feed: 'Actividad',
     members: 'Miembros',

@@ -12,7 +12,7 @@ import { Price } from './Price'
 import { Unavailable } from './Unavailable'
 
 function Facts({ listing }: { listing: ListingDetail }): ReactElement {
-  const { item, terms, stampCost, sellerId, sellerHandle } = listing
+  const { item, terms, sellerId, sellerHandle } = listing
   const { merchantId, merchantName } = item
   const description = itemDescription({ ...listing, platformKey: item.platformKey })
   return (
@@ -39,7 +39,6 @@ function Facts({ listing }: { listing: ListingDetail }): ReactElement {
             onPress={() => go.to('Merchant', { merchantId })}
           />
         )}
-        {stampCost !== null && <Row icon="repeat" title={t('market.playCost', { count: stampCost })} />}
       </Tray>
       {terms !== '' && (
         <Section title={t('market.terms')}>

@@ -1,19 +1,19 @@
 import type { Party, PartyMember } from '@stamp/core/contract/party'
 import { PARTY } from '@stamp/core/rules/party'
-import { setStringAsync } from 'expo-clipboard'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Button, Card, confirm, IconButton, Row, Section, Text, Tray } from '../../components'
+import { shareText } from '../../device/share'
 import { rankName, t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { act, toast, useMe } from '../../state'
 import { makeStyles } from '../../theme'
 import { Initial } from './Initial'
 
-export function InviteCard({ party: { inviteCode } }: { party: Party }): ReactElement {
+export function InviteCard({ party: { name, inviteCode } }: { party: Party }): ReactElement {
   const styles = useStyles()
-  async function copy(): Promise<void> {
-    if (await setStringAsync(inviteCode)) toast(t('party.copied'))
+  async function invite(): Promise<void> {
+    if ((await shareText(t('party.invitation', { name, inviteCode }))) === 'copied') toast(t('party.copied'))
   }
   return (
     <Card style={styles.invite}>
@@ -23,7 +23,7 @@ export function InviteCard({ party: { inviteCode } }: { party: Party }): ReactEl
           {`${inviteCode.slice(0, PARTY.codeLength / 2)} ${inviteCode.slice(PARTY.codeLength / 2)}`}
         </Text>
       </View>
-      <IconButton icon="copy" label={t('party.copy')} onPress={copy} />
+      <IconButton icon="share" label={t('party.share')} onPress={invite} />
     </Card>
   )
 }

@@ -10,5 +10,5 @@ export async function requireListable(db: Reader, item: ItemWithTemplate, now: D
   const trading = await db.row(
     sql`SELECT id FROM merchants WHERE id = ${item.merchantId} AND status = 'active'`,
   )
-  if (!trading) refuse('shop-not-trading')
+  if (!trading) refuse('shop-not-open')
 }

@@ -90,8 +90,8 @@ export const listingDetail: Handler<'GET /listings/:id'> = async ({ db, caller, 
   const { templateId } = listing.item
   const template = (await readTemplates(db, [templateId], now)).get(templateId) ?? refuse('not-found')
   const held = await alreadyHeld(db, caller.userId, [template], now)
-  const { description, terms, stampCost } = template
-  return { ...listing, description, terms, stampCost, alreadyHeld: held.size > 0 }
+  const { description, terms } = template
+  return { ...listing, description, terms, alreadyHeld: held.size > 0 }
 }
 
 export const itemSale: Handler<'GET /items/:id/sale'> = async ({ db, caller, input, now }) => {
