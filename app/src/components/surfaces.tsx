@@ -45,22 +45,25 @@ export function Section({ title, action, children }: SectionProps): ReactElement
   )
 }
 
-/** A number that the player owns, over its name. */
-export function Figure({
-  value,
-  label,
-  onPress,
-}: {
+interface FigureProps {
   value: string
   label: string
+  /** Sits before the value. */
+  art?: ReactNode
   onPress?: PressHandler
-}): ReactElement {
+}
+
+/** A number that the player owns, over its name. */
+export function Figure({ value, label, art, onPress }: FigureProps): ReactElement {
   const styles = useStyles()
   return (
     <Card onPress={onPress} style={styles.figure}>
-      <Text variant={value.length > 6 ? 'button' : 'figure'} tone="accent" center>
-        {value}
-      </Text>
+      <View style={styles.amount}>
+        {art}
+        <Text variant={value.length > (art ? 3 : 6) ? 'button' : 'figure'} tone="accent" center>
+          {value}
+        </Text>
+      </View>
       <Text variant="caption" center>
         {label}
       </Text>
@@ -83,5 +86,14 @@ const useStyles = makeStyles(({ color, radius, space }) => ({
   section: { gap: space.sm, marginTop: space.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
+  amount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: space.xs,
+    minHeight: 30,
+  },
   figure: { flex: 1, gap: 0, justifyContent: 'center', paddingHorizontal: space.xs, paddingVertical: 10 },
 }))

@@ -41,9 +41,14 @@ function back(): void {
   if (navigator.canGoBack()) navigator.goBack()
 }
 
+/** Closes every screen that lies over the tabs. */
+function home(): void {
+  navigator.dispatch(StackActions.popToTop())
+}
+
 /** Changes the params of the screen in view. */
 function setParams<Name extends ScreenName>(params: Partial<Screens[Name]>): void {
   navigator.dispatch(CommonActions.setParams(params))
 }
 
-export const go = { to, replace, backTo, back, setParams }
+export const go = { to, replace, backTo, back, home, setParams }

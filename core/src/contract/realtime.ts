@@ -1,5 +1,6 @@
 // Socket.IO events. A client connects with `auth: { token }` and is put in its own rooms, `party:{id}` among them.
 import type { RefusalBody } from '../refusals/index'
+import type { PushMessage } from './inbox'
 import type { Grant } from './inventory'
 import type { FeedEvent, ReactionInput } from './party'
 
@@ -8,6 +9,8 @@ export interface ServerEvents {
   changed: () => void
   /** A till has just given this player something. */
   granted: (grant: Grant) => void
+  /** A gift or a sale that this user has asked to be told of. */
+  push: (message: PushMessage) => void
   /** The session has ended or the account is suspended. The server then disconnects. */
   'signed-out': () => void
   'feed:new': (event: FeedEvent) => void

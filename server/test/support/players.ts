@@ -25,3 +25,9 @@ export async function partyOf(owner: Person, ...others: Person[]) {
   for (const member of others) await member.call('POST /parties/join', { inviteCode: party.inviteCode })
   return party
 }
+
+export async function moderatorOf(world: World) {
+  const person = await world.player()
+  await world.db.rows(sql`UPDATE users SET roles = '{player,moderator}' WHERE id = ${person.id}`)
+  return person
+}

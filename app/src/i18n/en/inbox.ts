@@ -1,1 +1,15 @@
-export const inbox = {} as const
+export const inbox = {
+  title: 'Inbox',
+  withNews: 'Inbox, something new',
+  new: 'New',
+  empty: 'No gifts or sales yet',
+  emptyHint: 'Gifts from your party, your market sales and shops’ airdrops arrive here.',
+  gift: '@{{handle}} sent you {{item}}',
+  giftFromNobody: 'You were sent {{item}}',
+  sale: 'You sold {{item}} and got {{net}}',
+  test: 'This is how a notification looks.',
+  pushGifts: 'Gifts',
+  pushSales: 'Market sales',
+  sendTest: 'Show a test notification',
+  pushHint: 'Gifts and sales pop up while the app is open, and always reach your inbox.',
+} as const

@@ -1,12 +1,12 @@
 import type { Area, NoParams } from '../../navigation/area'
-import { Unbuilt } from '../../navigation/Unbuilt'
+import { InboxScreen } from './InboxScreen'
+import { PushToasts } from './PushToasts'
 
 export interface InboxScreens {
   Inbox: NoParams
 }
 
 export const inboxArea: Area<InboxScreens> = {
-  screens: {
-    Inbox: { screen: () => Unbuilt, path: 'inbox' },
-  },
+  screens: { Inbox: { screen: () => InboxScreen, path: 'inbox' } },
+  overlay: () => PushToasts,
 }

@@ -1,12 +1,18 @@
-import type { Area } from '../../navigation/area'
-import { Unbuilt } from '../../navigation/Unbuilt'
+import type { Area, NoParams } from '../../navigation/area'
+import { BlockedScreen } from './BlockedScreen'
+import { ModerationScreen } from './ModerationScreen'
+import { ReportScreen, type ReportParams } from './ReportScreen'
 
 export interface SafetyScreens {
-  Report: { targetKind: 'user' | 'merchant' | 'item'; targetId: string; name: string }
+  Report: ReportParams
+  Blocked: NoParams
+  Moderation: NoParams
 }
 
 export const safetyArea: Area<SafetyScreens> = {
   screens: {
-    Report: { screen: () => Unbuilt, path: 'report/:targetKind/:targetId' },
+    Report: { screen: () => ReportScreen, path: 'report/:targetKind/:targetId' },
+    Blocked: { screen: () => BlockedScreen, path: 'blocked' },
+    Moderation: { screen: () => ModerationScreen, path: 'moderation' },
   },
 }

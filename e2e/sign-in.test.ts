@@ -1,0 +1,108 @@
+import { gzipSync } from 'node:zlib'
+import type { Page } from 'playwright-core'
+import { expect, test } from 'vitest'
+import { expectAccessible, fill, see, shot, tap, useApp } from './support'
+
+const { world, open } = useApp()
+
+async function askForCode(page: Page, email: string) {
+  await fill(page, 'E-mail', email)
+  await tap(page, 'Send code')
+  await see(page, 'Enter the code')
+}
+
+function digits(page: Page) {
+  return page.getByRole('textbox').evaluateAll((boxes: HTMLInputElement[]) => boxes.map((box) => box.value))
+}
+
+test('a new account opens with an empty inventory, rank 0 and 0 XP', async () => {
+  await world.player({ handle: 'Juniper' })
+  const page = await open(null)
+  await fill(page, 'E-mail', 'marlow@')
+  await tap(page, 'Send code')
+  await see(page, 'Enter a valid e-mail address.')
+  await shot(page, 'sign-in')
+  await expectAccessible(page)
+  await askForCode(page, ' Marlow@Example.com ')
+  await page.keyboard.type('119')
+  await page.keyboard.press('Backspace')
+  await page.keyboard.type('2')
+  expect(await digits(page)).toEqual(['1', '1', '2', '', '', ''])
+  await page.keyboard.type('000')
+  await see(page, 'Code incorrect.')
+  await shot(page, 'sign-in-code')
+  await expectAccessible(page)
+  await page.keyboard.type('123456')
+
+  await fill(page, 'Handle', 'juniper')
+  await tap(page, 'Continue')
+  await see(page, 'That handle is taken.')
+  await shot(page, 'onboarding')
+  await fill(page, 'Handle', '@marlow')
+  await tap(page, 'Continue')
+  await tap(page, 'Profile', 'tab')
+  await shot(page, 'tabs')
+  await see(page, '@marlow')
+  await see(page, 'Rank 0 · Newcomer')
+  await see(page, '0 / 100 XP')
+  await tap(page, 'Inventory', 'tab')
+  await see(page, /No items yet/)
+})
+
+test('a pasted code fills six boxes, keeps its zero and is sent once; a timeout offers a retry', async () => {
+  const page = await open(null)
+  await page.clock.install()
+  await askForCode(page, 'paste@example.com')
+  const sent: string[] = []
+  await page.route('**/auth/verify', (route) => void sent.push(route.request().postDataJSON().code))
+  await page.keyboard.insertText('048 213')
+  await expect.poll(() => sent, { timeout: 30_000 }).toEqual(['048213'])
+  expect(await digits(page)).toEqual([...'048213'])
+
+  await page.clock.fastForward(15_000)
+  await see(page, 'The server took too long to answer. Try again.')
+  expect(sent).toHaveLength(1)
+  await page.unroute('**/auth/verify')
+  await tap(page, 'Try again')
+  await see(page, 'Code incorrect.')
+})
+
+test('a code can be sent again after a minute, and five wrong ones lock the sign-in', async () => {
+  const page = await open(null)
+  await page.clock.install()
+  await askForCode(page, 'locked@example.com')
+  expect(await page.getByRole('button', { name: /New code in \d+ s/ }).isDisabled()).toBe(true)
+  await world.advance(61_000)
+  await page.clock.fastForward(61_000)
+  await tap(page, 'Send a new code')
+  await see(page, 'A new code is on its way.')
+
+  for (let tries = 0; tries < 5; tries++) {
+    await page.getByRole('textbox').first().fill('000000')
+    await expect.poll(() => digits(page), { timeout: 30_000 }).toEqual(['', '', '', '', '', ''])
+  }
+  await see(page, 'Too many wrong codes. Sign-in is locked for 15 min.')
+})
+
+test('a link opened while signed out continues after signing in, and little script comes before that', async () => {
+  const person = await world.player()
+  const page = await open(null, { path: 'settings' })
+  await see(page, 'Send code')
+  const scripts = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name))
+  const bodies = await Promise.all(
+    scripts.filter((url) => url.endsWith('.js')).map(async (url) => (await fetch(url)).arrayBuffer()),
+  )
+  const gzippedBytes = bodies.reduce((sum, body) => sum + gzipSync(body).length, 0)
+  expect(gzippedBytes).toBeGreaterThan(100_000)
+  expect(gzippedBytes).toBeLessThan(400_000)
+
+  await page.context().setOffline(true)
+  await fill(page, 'E-mail', person.email)
+  await tap(page, 'Send code')
+  await see(page, 'Connect to continue')
+  await page.context().setOffline(false)
+  await tap(page, 'Try again')
+  await see(page, 'Enter the code')
+  await page.keyboard.type('123456')
+  await see(page, 'Delete account')
+})
