@@ -131,6 +131,7 @@ test("a player's screen, scanned with no signal, takes one tap and gives one sta
 
   const badge = await shop.mint('badge', { name: 'Early bird' })
   await tap(page, 'Give them something more')
+  await see(page, 'This customer was served a moment ago.')
   await tap(page, 'Choose another item')
   await tap(page, /Early bird/)
   await fill(page, 'Note for the customer (optional)', 'First in, every day')

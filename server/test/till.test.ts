@@ -2,6 +2,7 @@ import { DAY_MS, laterBy, MINUTE_MS } from '@stamp/core/rules/dates'
 import { PROFILE_CODE, TILL } from '@stamp/core/rules/till'
 import { describe, expect, test } from 'vitest'
 import { sweep } from '../src/housekeeping'
+import { suspend } from './support/players'
 import { addBranch, giveCoupon, heldBy, pairDevice, profileCodeOf, tillOf } from './support/till'
 import { START, useWorld } from './support/world'
 
@@ -114,6 +115,7 @@ describe('profile codes', () => {
     expect((await till.grant(code, stamp)).status).toBe(200)
     const expiresAt = laterBy(world.now, 2 * MINUTE_MS).toISOString()
     expect((await player.call('GET /me/profile-codes')).items).toEqual([{ code, expiresAt, used: true }])
+    expect((await till.lookUp(code)).body).toMatchObject({ justServed: true })
     const elsewhere = tillOf(shop, shop.owner, await addBranch(shop))
     expect((await elsewhere.grant(code, stamp)).body.code).toBe('profile-code-spent')
     await world.advance(2 * MINUTE_MS - 1)
@@ -180,6 +182,7 @@ describe('grants', () => {
       stamps: 0,
       card: card(4),
       doubleStamps: false,
+      justServed: false,
     })
     expect((await till.grant(player, stamp, { quantity: 4 })).body).toMatchObject({
       stamps: 4,
@@ -263,6 +266,14 @@ describe('grants', () => {
     expect((await till.grant(player, coupon)).body.code).toBe('quota-spent')
     expect((await till.grant(player, stamp, { quantity: 10 })).status).toBe(200)
     expect((await till.grant(player, prepaid)).status).toBe(200)
+  })
+
+  test("a suspended player's codes stop working", async () => {
+    const { stamp, coupon, player, till } = await counter()
+    const [{ code }, profileCode] = [await giveCoupon(world, player, coupon), await profileCodeOf(player)]
+    await suspend(world, player)
+    expect((await till.redeem(code)).body.code).toBe('no-longer-valid')
+    expect((await till.grant(profileCode, stamp)).body.code).toBe('not-valid-here')
   })
 
   test('a block either way stops grants, but never voids a coupon already held', async () => {

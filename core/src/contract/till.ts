@@ -61,6 +61,8 @@ const foundProfile = stampProgress.extend({
   handle: z.string(),
   /** The next grant of stamps here counts twice. */
   doubleStamps: z.boolean(),
+  /** This branch gave something to this code a moment ago. */
+  justServed: z.boolean(),
 })
 export type FoundProfile = z.infer<typeof foundProfile>
 

@@ -14,6 +14,7 @@ export const till = {
   cardProgress: '{{stamps}} of {{required}} for {{reward}}',
   cardFull: '{{stamps}} of {{required}}: the card is full. They can redeem {{reward}} in their app.',
   doubleStamps: 'Double stamps: what you give counts twice.',
+  justServed: 'This customer was served a moment ago.',
   quantity: 'Quantity',
   note: 'Note for the customer (optional)',
   giveStamp: 'Give stamp',

@@ -18,6 +18,7 @@ export const till: Translation<typeof english> = {
   cardProgress: '{{stamps}} de {{required}} para {{reward}}',
   cardFull: '{{stamps}} de {{required}}: tarjeta completa. Puede canjear {{reward}} en su app.',
   doubleStamps: 'Sellos dobles: lo que des cuenta el doble.',
+  justServed: 'Este cliente fue atendido hace un momento.',
   quantity: 'Cantidad',
   note: 'Nota para el cliente (opcional)',
   giveStamp: 'Dar sello',

@@ -1,4 +1,5 @@
 // The three ways to enter a code.
+import { cleanCode } from '@stamp/core/rules/codes'
 import { isNewSighting, isUnfinishedCode, type Sighting } from '@stamp/core/rules/till'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { View, type TextInput } from 'react-native'
@@ -14,7 +15,11 @@ interface EntryProps {
   till: Till
 }
 
-const awaitsTap = ({ step }: Till): boolean => step.is === 'coupon' || step.is === 'customer'
+/** The code whose card is open and waiting for the cashier's tap. */
+function waitingCode({ step }: Till): string | undefined {
+  if (step.is === 'coupon') return step.coupon.code
+  return step.is === 'customer' ? step.customer.code : undefined
+}
 
 export function ScanEntry({ till, paused }: EntryProps & { paused: boolean }): ReactElement {
   const last = useRef<Sighting | null>(null)
@@ -22,7 +27,7 @@ export function ScanEntry({ till, paused }: EntryProps & { paused: boolean }): R
     const sighting = { text, seenAt: performance.now() }
     const isNew = isNewSighting(last.current, sighting)
     last.current = sighting
-    if (isNew && !paused) void till.lookUp(text, 'scan')
+    if (isNew && !paused && cleanCode(text) !== waitingCode(till)) void till.lookUp(text, 'scan')
   }
   return <Viewfinder onQr={onQr} compact={till.step.is !== 'ready'} />
 }
@@ -33,7 +38,7 @@ export function TypedEntry({ till }: EntryProps): ReactElement {
   const field = useRef<TextInput>(null)
   const [text, setText] = useState('')
   const [isRefused, setRefused] = useState(false)
-  const isBusy = awaitsTap(till)
+  const isBusy = waitingCode(till) !== undefined
   useEffect(() => {
     if (!isBusy) field.current?.focus()
   }, [isBusy])
@@ -99,22 +104,23 @@ export function PhotoEntry({ till, onUnreadable }: EntryProps & { onUnreadable: 
   return (
     <>
       <Viewfinder ref={shutter} compact={till.step.is !== 'ready'} />
-      <View style={styles.line}>
-        <Button
-          variant={awaitsTap(till) ? 'outline' : 'primary'}
-          icon="camera"
-          label={t('till.photo.take')}
-          loading={isReading}
-          onPress={() => read(() => shutter.current?.takePhoto() ?? choosePhoto())}
-          style={styles.wide}
-        />
-        <IconButton
-          icon="image"
-          label={t('till.photo.choose')}
-          disabled={isReading}
-          onPress={() => void read(choosePhoto)}
-        />
-      </View>
+      {waitingCode(till) === undefined && (
+        <View style={styles.line}>
+          <Button
+            icon="camera"
+            label={t('till.photo.take')}
+            loading={isReading}
+            onPress={() => read(() => shutter.current?.takePhoto() ?? choosePhoto())}
+            style={styles.wide}
+          />
+          <IconButton
+            icon="image"
+            label={t('till.photo.choose')}
+            disabled={isReading}
+            onPress={() => void read(choosePhoto)}
+          />
+        </View>
+      )}
     </>
   )
 }

@@ -47,6 +47,7 @@ export function CustomerVerdict(props: CustomerVerdictProps): ReactElement {
       onClose={onClose}
     >
       {card && <ProgressBar value={stamps} goal={card.stampsRequired} label={progressText(customer)} />}
+      {!chosen && customer.justServed && <Banner icon="clock" message={t('till.justServed')} />}
       {chosen && <ItemRow item={chosen} subtitle={t(`itemType.${chosen.type}`)} />}
       {item?.type === 'stamp' && customer.doubleStamps && (
         <Banner icon="zap" message={t('till.doubleStamps')} />

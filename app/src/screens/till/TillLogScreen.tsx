@@ -1,8 +1,7 @@
 import type { DeviceTotals } from '@stamp/core/contract/till'
 import { addDays, type LocalDate } from '@stamp/core/rules/dates'
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
-import { EmptyState, Icon, IconButton, List, Row, Text, Tray } from '../../components'
+import { Card, EmptyState, Icon, IconButton, List, Row, Text, Tray } from '../../components'
 import { formatDate, t } from '../../i18n'
 import { useNow, usePagedRead } from '../../state'
 import { makeStyles } from '../../theme'
@@ -31,9 +30,10 @@ function BranchLog({ id, branchId }: { id: string; branchId: string }): ReactEle
 
   const header = day && (
     <>
-      <View style={styles.days}>
+      <Card style={styles.days}>
         <IconButton
-          icon="chevron-left"
+          plain
+          icon="arrow-left"
           label={t('till.log.earlier')}
           onPress={() => setFilter({ day: addDays(day, -1) })}
         />
@@ -41,12 +41,13 @@ function BranchLog({ id, branchId }: { id: string; branchId: string }): ReactEle
           {isToday ? t('time.today') : formatDate(day)}
         </Text>
         <IconButton
-          icon="chevron-right"
+          plain
+          icon="arrow-right"
           label={t('till.log.later')}
           disabled={isToday}
           onPress={() => setFilter({ day: addDays(day, 1) })}
         />
-      </View>
+      </Card>
       {log.data && log.data.devices.length > 0 && (
         <Tray>
           {log.data.devices.map((totals) => {
@@ -91,6 +92,6 @@ export function TillLogScreen({ branchId }: { branchId?: string }): ReactElement
 }
 
 const useStyles = makeStyles(() => ({
-  days: { flexDirection: 'row', alignItems: 'center' },
+  days: { flexDirection: 'row', alignItems: 'center', padding: 0 },
   day: { flex: 1 },
 }))

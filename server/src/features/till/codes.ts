@@ -23,6 +23,7 @@ interface CouponCode extends Holder {
 interface ProfileCode extends Holder {
   kind: 'profile'
   doubleStamps: boolean
+  justServed: boolean
 }
 
 type CouponRow = Omit<Item, 'state'> & {
@@ -30,7 +31,7 @@ type CouponRow = Omit<Item, 'state'> & {
   handle: string
   holderIsActive: boolean
 }
-type ProfileRow = Omit<ProfileCode, 'kind'> & ProfileCodeUse
+type ProfileRow = Omit<ProfileCode, 'kind' | 'justServed'> & ProfileCodeUse
 
 async function refuseAsUsed(db: Reader, itemId: string): Promise<never> {
   const redemption = await db.row<{ redeemedAt: string; branchName: string }>(sql`
@@ -54,7 +55,8 @@ function judgeProfile(row: ProfileRow, till: TillCaller, now: Date): ProfileCode
   if (state === 'expired') refuse('expired')
   if (state === 'spent') refuse('profile-code-spent')
   if (row.userId === till.ownerUserId) refuse('own-account')
-  return { kind: 'profile', userId: row.userId, handle: row.handle, doubleStamps: row.doubleStamps }
+  const { userId, handle, doubleStamps, usedAt } = row
+  return { kind: 'profile', userId, handle, doubleStamps, justServed: usedAt !== null }
 }
 
 /** Another shop's coupon, a blocked player's code and a code that was never issued all get the same refusal. */
