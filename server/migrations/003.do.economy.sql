@@ -55,7 +55,6 @@ CREATE TABLE items (
   serial int,
   source text NOT NULL,
   note text,
-  is_new boolean NOT NULL DEFAULT true,
   acquired_at timestamptz NOT NULL,
   changed_at timestamptz NOT NULL,
   expires_at timestamptz

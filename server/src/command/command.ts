@@ -85,9 +85,9 @@ export class Command implements Writer {
     return notes.flat()
   }
 
-  /** Lets each feature, in turn, let go of what it holds for this account. */
+  /** Lets each feature let go of what it holds for this account: last first, as each builds on earlier ones. */
   async announceDeletion(player: Player): Promise<void> {
-    for (const listener of this.listeners) await listener.onAccountDeleted?.(this, player)
+    for (const listener of this.listeners.toReversed()) await listener.onAccountDeleted?.(this, player)
   }
 
   afterCommit(effect: Effect): void {

@@ -58,7 +58,6 @@ export function issueItems(tx: Command, player: Player, template: Template, issu
     serial: takeSerial(template),
     source,
     note,
-    isNew: true,
     acquiredAt: at,
     changedAt: at,
     expiresAt: expiryOfUnit(template, tx.now),

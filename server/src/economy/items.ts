@@ -20,7 +20,6 @@ export interface Item {
   serial: number | null
   source: ItemSource
   note: string | null
-  isNew: boolean
   acquiredAt: string
   changedAt: string
   expiresAt: string | null
@@ -149,7 +148,7 @@ export async function transferItem(
   await requireNotHeld(tx, receiver, item.template)
   recordItems(tx, [item], item.state, -1, { reason: source })
   Object.assign(item, { ownerId: receiver.id, state: 'owned', source } satisfies Partial<Item>)
-  tx.write(sql`UPDATE items SET owner_id = ${receiver.id}, state = 'owned', source = ${source}, is_new = true,
+  tx.write(sql`UPDATE items SET owner_id = ${receiver.id}, state = 'owned', source = ${source},
     acquired_at = ${tx.now}, changed_at = ${tx.now} WHERE id = ${item.id}`)
   replaceCode(tx, item)
   recordItems(tx, [item], 'owned', 1, { reason: source })
