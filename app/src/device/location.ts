@@ -3,8 +3,14 @@ import * as Location from 'expo-location'
 import { Linking, Platform } from 'react-native'
 import type { LocationAccess } from './location-access'
 
-/** Without `High`, the default accuracy is as wide as the check-in radius. */
-const WATCH = { accuracy: Location.Accuracy.High, distanceInterval: 3, timeInterval: 2000 }
+const WATCH: Location.LocationOptions = {
+  // The default accuracy is as wide as the check-in radius.
+  accuracy: Location.Accuracy.High,
+  distanceInterval: 3,
+  timeInterval: 2000,
+  // Android's dialog pauses the app, which restarts the watch, which would show the dialog again.
+  mayShowUserSettingsDialog: false,
+}
 
 async function currentAccess(): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'off'
@@ -36,7 +42,6 @@ export function watchLocation(
     if (stopped) subscription.remove()
   }
 
-  // Android rejects when the player declines its offer to turn location on.
   start().catch(() => stopped || onAccess('off'))
   return () => {
     stopped = true

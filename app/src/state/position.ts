@@ -1,4 +1,5 @@
 // The player's position lives in memory only, and is watched only while a screen that shows it is seen.
+import { MINUTE_MS } from '@stamp/core/rules/dates'
 import { VAGUEST_FIX_M, type Fix } from '@stamp/core/rules/position'
 import { useEffect, useSyncExternalStore } from 'react'
 import { watchLocation } from '../device/location'
@@ -6,6 +7,7 @@ import type { LocationAccess } from '../device/location-access'
 import { useIsVisible } from './visibility'
 
 const WAIT_MS = { forAnyFix: 12_000, forSharperFix: 3000 }
+const FORGET_AFTER_MS = 10 * MINUTE_MS
 
 export interface Position {
   /** Null until the player has answered the permission prompt. */
@@ -18,6 +20,7 @@ let pretended: Position | null = null
 /** Whether `real.fix` came from the watch that is running now. */
 let isLive = false
 let watchers = 0
+let pausedAt = 0
 let stopWatching: (() => void) | undefined
 const listeners = new Set<() => void>()
 
@@ -53,6 +56,20 @@ export function relocate(): void {
   )
 }
 
+function pause(): void {
+  pausedAt = Date.now()
+  relocate()
+}
+
+/** Yesterday's position would offer yesterday's shop. */
+function resume(): void {
+  if (real.fix && Date.now() - pausedAt > FORGET_AFTER_MS) {
+    real = { ...real, fix: null }
+    announce()
+  }
+  relocate()
+}
+
 /** For the demo, whose visitors walk without moving. */
 export function pretendPosition(fix: Fix | null): void {
   pretended = fix && { access: 'precise', fix }
@@ -65,9 +82,9 @@ export function usePosition(watch = true): Position {
   const wanted = useIsVisible() && watch
   useEffect(() => {
     if (!wanted) return
-    if (++watchers === 1) relocate()
+    if (++watchers === 1) resume()
     return () => {
-      if (--watchers === 0) relocate()
+      if (--watchers === 0) pause()
     }
   }, [wanted])
   return useSyncExternalStore(subscribe, current)

@@ -1,20 +1,34 @@
-import { control, latLng, map as createMap, tileLayer, type Map as Leaflet } from 'leaflet'
+import {
+  control,
+  latLng,
+  map as createMap,
+  tileLayer,
+  type FitBoundsOptions,
+  type Map as Leaflet,
+} from 'leaflet'
 import 'leaflet/dist/leaflet.css'
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { t } from '../../i18n'
 import { useIsVisible, useRead } from '../../state'
 import { useTheme } from '../../theme'
-import { LeafletMarker } from './LeafletMarker'
+import { LeafletMarker, nearestCopy } from './LeafletMarker'
 import { LeafletRings } from './LeafletRings'
 import { MeDot } from './MeDot'
-import type { Camera, MapCanvasProps } from './types'
+import { MARKER_SIZE, type Camera, type MapCanvasProps } from './types'
 
 const OPTIONS = { zoomControl: false, attributionControl: false, zoomSnap: 0, maxZoom: 19, minZoom: 2 }
 const SMALLEST_VIEW_PX = 120
 const MARKER_PANE = '.leaflet-marker-pane'
 
-export default function LeafletMap({ camera, me, markers, inset, onPress }: MapCanvasProps): ReactElement {
+export default function LeafletMap({
+  camera,
+  me,
+  markers,
+  reveal,
+  inset,
+  onPress,
+}: MapCanvasProps): ReactElement {
   const theme = useTheme()
   const tiles = useRead('GET /config').data?.mapTiles
   const [map, setMap] = useState<Leaflet | null>(null)
@@ -35,13 +49,18 @@ export default function LeafletMap({ camera, me, markers, inset, onPress }: MapC
     }
   }, [])
 
+  function clearOfEdges(shown: Leaflet, margin: number): FitBoundsOptions {
+    const below = Math.min(bottom, shown.getSize().y - top - SMALLEST_VIEW_PX)
+    return {
+      paddingTopLeft: [margin, top + margin],
+      paddingBottomRight: [margin, below + margin],
+      animate: false,
+    }
+  }
+
   // The covered edges count when the camera moves, but a sheet that opens must not undo the player's own zoom.
   const frame = useEffectEvent((shown: Leaflet) =>
-    shown.fitBounds(latLng(camera.centre).toBounds(2 * camera.radiusM), {
-      paddingTopLeft: [0, top],
-      paddingBottomRight: [0, Math.min(bottom, shown.getSize().y - top - SMALLEST_VIEW_PX)],
-      animate: false,
-    }),
+    shown.fitBounds(latLng(camera.centre).toBounds(2 * camera.radiusM), clearOfEdges(shown, 0)),
   )
   const isVisible = useIsVisible()
   const framed = useRef<Camera>(null)
@@ -50,6 +69,11 @@ export default function LeafletMap({ camera, me, markers, inset, onPress }: MapC
     framed.current = camera
     frame(map.invalidateSize())
   }, [map, camera, isVisible])
+
+  const uncover = useEffectEvent(
+    () => reveal && map?.panInside(nearestCopy(map, reveal), clearOfEdges(map, MARKER_SIZE)),
+  )
+  useEffect(() => void uncover(), [reveal?.lat, reveal?.lng])
 
   const press = useEffectEvent((lat: number, lng: number) => onPress?.({ lat, lng }))
   useEffect(() => {

@@ -11,18 +11,18 @@ interface LeafletMarkerProps {
   children: ReactNode
 }
 
+/** Across the antimeridian, the nearest copy of a longitude is a whole turn away. */
+export function nearestCopy(map: Leaflet, { lat, lng }: Point): Point {
+  return { lat, lng: lng + 360 * Math.round((map.getCenter().lng - lng) / 360) }
+}
+
 /** Lets Leaflet place an element that React draws. */
-export function LeafletMarker({
-  map,
-  point: { lat, lng },
-  layer,
-  children,
-}: LeafletMarkerProps): ReactElement {
+export function LeafletMarker({ map, point, layer, children }: LeafletMarkerProps): ReactElement {
   const [{ element, placed }] = useState(() => {
     const html = document.createElement('div')
     html.style.cssText = 'height:100%;display:flex;align-items:center;justify-content:center'
     const icon = divIcon({ html, className: '', iconSize: [MARKER_SIZE, MARKER_SIZE] })
-    return { element: html, placed: marker([lat, lng], { icon, keyboard: false, interactive: false }) }
+    return { element: html, placed: marker(point, { icon, keyboard: false, interactive: false }) }
   })
 
   useEffect(() => {
@@ -31,9 +31,7 @@ export function LeafletMarker({
   }, [map, placed])
 
   useEffect(() => {
-    // Across the antimeridian, the nearest copy of a longitude is a whole turn away.
-    const turns = Math.round((map.getCenter().lng - lng) / 360)
-    placed.setLatLng([lat, lng + turns * 360]).setZIndexOffset(layer * 1000)
+    placed.setLatLng(nearestCopy(map, point)).setZIndexOffset(layer * 1000)
   })
 
   return createPortal(children, element)

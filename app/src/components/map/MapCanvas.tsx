@@ -53,10 +53,16 @@ function StillMarker({ point, label, view, layer, onPress }: Omit<MapMarker, 'id
   )
 }
 
-export function MapCanvas({ camera, me, markers, inset, onPress }: MapCanvasProps): ReactElement {
+export function MapCanvas({ camera, me, markers, reveal, inset, onPress }: MapCanvasProps): ReactElement {
   const theme = useTheme()
   const map = useRef<MapView>(null)
   const [isReady, setReady] = useState(false)
+
+  const { lat, lng } = reveal ?? {}
+  useEffect(() => {
+    if (lat !== undefined && lng !== undefined)
+      map.current?.animateCamera({ center: coordinate({ lat, lng }) })
+  }, [lat, lng])
 
   useEffect(() => {
     if (isReady) map.current?.animateToRegion(region(camera))

@@ -6,7 +6,7 @@ import { haptic } from '../../device/haptics'
 import { act, isUnanswered, toast, useMe, type Outcome } from '../../state'
 import { settledPosition } from '../../state/position'
 import { locationProblem, serverProblem, type Problem } from './problems'
-import type { Shop } from './surroundings'
+import { toShop, type Shop } from './surroundings'
 
 type Input = InputOf<'POST /check-ins'>
 
@@ -23,8 +23,8 @@ export interface CheckInFlow {
 }
 
 /** A retry repeats the first request with its key, wherever the position has drifted to since. */
-function send(input: Input): Promise<Outcome<CheckInResult>> {
-  return act('POST /check-ins', input, { quiet: true, sameAs: input.branchId })
+function send(input: Input, isRepeatable: boolean): Promise<Outcome<CheckInResult>> {
+  return act('POST /check-ins', input, { quiet: true, sameAs: isRepeatable ? input.branchId : undefined })
 }
 
 export function useCheckIn(today: Standing | undefined): CheckInFlow {
@@ -49,8 +49,10 @@ export function useCheckIn(today: Standing | undefined): CheckInFlow {
 
     const input = { branchId: shop.id, ...fix }
     const shopName = shop.merchantName
-    const outcome = await send(input)
-    const isInDoubt = !outcome.ok && isUnanswered(outcome) && shop.state !== 'visited'
+    // A try from out of range is not worth repeating: the next one should use the new position.
+    const mayCount = unanswered?.input.branchId === shop.id || toShop(shop, fix, today).state === 'near'
+    const outcome = await send(input, mayCount)
+    const isInDoubt = mayCount && !outcome.ok && isUnanswered(outcome)
     setUnanswered(isInDoubt ? { input, shopName } : null)
     if (outcome.ok) return setSuccess({ result: outcome.data, shopName })
     if (outcome.code === 'offline') toast(outcome.message, 'error')
@@ -62,7 +64,7 @@ export function useCheckIn(today: Standing | undefined): CheckInFlow {
   const recover = useEffectEvent(async () => {
     if (!unanswered) return
     setUnanswered(null)
-    const outcome = await send(unanswered.input)
+    const outcome = await send(unanswered.input, true)
     if (outcome.ok) setSuccess({ result: outcome.data, shopName: unanswered.shopName })
   })
   useEffect(() => {

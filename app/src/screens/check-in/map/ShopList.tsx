@@ -61,9 +61,12 @@ function ShopRow({ shop, onPress }: { shop: Entry; onPress: () => void }): React
       )}
       <Row
         title={shop.merchantName}
-        subtitle={whereabouts(shop)}
+        subtitle={
+          shop.state === 'far'
+            ? whereabouts(shop)
+            : `${whereabouts(shop)} · ${t(`checkIn.map.state.${shop.state}`)}`
+        }
         leading={<ShopLogo logoUrl={shop.logoUrl} category={shop.category} />}
-        value={shop.state === 'far' ? undefined : t(`checkIn.map.state.${shop.state}`)}
         trailing={shop.state === 'visited' ? <Icon name="check" /> : undefined}
         highlighted={shop.state === 'near'}
         onPress={onPress}
@@ -86,20 +89,22 @@ export function ShopList({ around, kind, onKind, onMap, onChoose }: ShopListProp
     { value: 'nearby', label: t('checkIn.map.title') },
     { value: 'city', label: t('checkIn.map.byCity') },
   ] as const
+  const search = <SearchField label={t('checkIn.map.searchCity')} value={typed} onChange={setTyped} />
   const header = (
     <>
       <Notices around={around} />
-      {fix ? (
-        <View style={styles.tools}>
-          <DemoButton />
-          <View style={styles.wide}>
+      {!fix && <DemoInvitation />}
+      <View style={styles.tools}>
+        <View style={styles.wide}>
+          {fix ? (
             <Segmented label={t('checkIn.map.view')} options={views} value={kind} onChange={onKind} />
-          </View>
+          ) : (
+            search
+          )}
         </View>
-      ) : (
-        <DemoInvitation />
-      )}
-      {isByCity && <SearchField label={t('checkIn.map.searchCity')} value={typed} onChange={setTyped} />}
+        {onMap ? <IconButton icon="map" label={t('checkIn.map.showMap')} onPress={onMap} /> : <DemoButton />}
+      </View>
+      {fix && isByCity && search}
     </>
   )
   const empty = !isByCity ? (
@@ -123,7 +128,6 @@ export function ShopList({ around, kind, onKind, onMap, onChoose }: ShopListProp
   return (
     <Screen scroll={false}>
       <View style={styles.tools}>
-        {onMap && <IconButton icon="map" label={t('checkIn.map.showMap')} onPress={onMap} />}
         <Text variant="title" numberOfLines={1} style={styles.wide}>
           {t('checkIn.map.shops')}
         </Text>

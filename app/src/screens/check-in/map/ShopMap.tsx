@@ -28,7 +28,7 @@ import { useCamera } from './useCamera'
 import type { Choice } from './useChosenShop'
 
 /** About what the header and an open sheet cover. */
-const COVERED = { top: 130, sheet: 230 }
+const COVERED = { top: 130, sheet: 240 }
 const LOOKS = { near: 'solid', far: 'outline', visited: 'quiet' } as const
 const LAYERS = { visited: 1, far: 2, near: 3, chosen: 4 }
 
@@ -78,6 +78,7 @@ export function ShopMap({ around, choice, onList }: ShopMapProps): ReactElement 
           me={fix}
           markers={[...shops, ...linked].map((shop) => markerOf(shop, choice))}
           inset={{ top: top + COVERED.top, bottom: clearance + (choice.shop ? COVERED.sheet : 0) }}
+          reveal={choice.shop}
           onPress={choice.clear}
         />
       )}
@@ -99,6 +100,7 @@ export function ShopMap({ around, choice, onList }: ShopMapProps): ReactElement 
         <View style={styles.tools}>
           <View style={styles.badges}>
             <DemoButton />
+            {camera && !fix && <Pill tone="muted" icon="navigation" label={t('checkIn.map.locating')} />}
             {!isOnline && <Pill tone="muted" icon="wifi-off" label={t('common.offline')} />}
             {nearby.hasMore && (
               <Pill icon="plus" label={t('checkIn.map.morePins')} onPress={nearby.loadMore} />

@@ -1,4 +1,5 @@
 import { rankForXp } from '@stamp/core/rules/ranks'
+import { LinearGradient } from 'expo-linear-gradient'
 import { useEffect, useState, type ReactElement } from 'react'
 import { AccessibilityInfo, Modal, View } from 'react-native'
 import { Button, Card, Screen, Text } from '../../../components'
@@ -8,7 +9,7 @@ import { Confetti, PopIn, Rays } from '../../../components/motion'
 import { haptic } from '../../../device/haptics'
 import { t } from '../../../i18n'
 import { FocusContext } from '../../../state/visibility'
-import { makeStyles } from '../../../theme'
+import { makeStyles, useTheme, withAlpha } from '../../../theme'
 import type { Success } from '../useCheckIn'
 import { WeekStrip } from '../WeekStrip'
 import { BEATS_MS } from './beats'
@@ -23,6 +24,7 @@ function headline({ firstOfDay, streakDays }: Success['result']): string {
 /** The result of a check-in. Everything in it has already been paid. */
 export function Moment({ result, shopName, onClose }: Success & { onClose: () => void }): ReactElement {
   const styles = useStyles()
+  const { color } = useTheme()
   const [isSkipped, setSkipped] = useState(false)
   const { xp, xpAwarded, streakDays, firstOfDay, reward, freezeArmed } = result
   const rankedUp = rankForXp(xp) > rankForXp(xp - xpAwarded)
@@ -57,6 +59,7 @@ export function Moment({ result, shopName, onClose }: Success & { onClose: () =>
               <Screen footer={<Button label={t('checkIn.moment.done')} onPress={onClose} />}>
                 <View style={[styles.hero, isSpecial && styles.shortHero]}>
                   <Rays size={isSpecial ? 280 : 380} hue="flame" />
+                  <LinearGradient colors={[color.page, withAlpha(color.page, 0)]} style={styles.fade} />
                   <PopIn>
                     <Flame size={isSpecial ? 110 : 140} />
                   </PopIn>
@@ -92,5 +95,6 @@ const useStyles = makeStyles(({ color, size }) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: color.page },
   column: { flex: 1, width: '100%', maxWidth: size.column },
   hero: { height: 200, alignItems: 'center', justifyContent: 'center' },
-  shortHero: { height: 120 },
+  shortHero: { height: 130 },
+  fade: { position: 'absolute', top: 0, left: -16, right: -16, height: 56 },
 }))

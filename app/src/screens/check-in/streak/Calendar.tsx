@@ -142,9 +142,10 @@ const useStyles = makeStyles(({ art, color, radius, size, space }) => ({
   card: { gap: 0, paddingHorizontal: space.xs, paddingTop: space.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   wide: { flex: 1 },
-  cell: { flex: 1, height: size.touch, paddingVertical: 3, paddingHorizontal: 3 },
+  cell: { flex: 1, height: size.touch },
   mark: {
     flex: 1,
+    margin: 3,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
