@@ -21,10 +21,10 @@ export function Paper({
   return (
     <View style={styles.sheet}>
       <ThemeProvider name="light">
-        <Text variant="name" center>
+        <Text variant="name" center style={styles.line}>
           {title}
         </Text>
-        <Text tone="muted" center>
+        <Text tone="muted" center style={styles.line}>
           {caption}
         </Text>
         {children}
@@ -44,4 +44,5 @@ const useStyles = makeStyles(({ color, radius, space }) => ({
     borderColor: color.outline,
     backgroundColor: PAPER.sheet,
   },
+  line: { alignSelf: 'stretch' },
 }))

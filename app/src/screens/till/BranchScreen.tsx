@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { Dialog, EmptyState, Icon, Loaded, Pill, Row, Screen, Tray } from '../../components'
 import { t } from '../../i18n'
 import { go } from '../../navigation/go'
@@ -11,11 +12,13 @@ interface BranchScreenProps {
   /** Without one it opens at the branch that was last chosen on this phone. */
   branchId?: string
   scroll?: boolean
+  /** Puts the branch beside the title, which must then be very short. */
+  tight?: boolean
   children: (merchantId: string, branchId: string) => ReactNode
 }
 
 /** An owner's screen about one branch, with a way to switch to another. */
-export function BranchScreen({ title, branchId, scroll, children }: BranchScreenProps): ReactElement {
+export function BranchScreen({ title, branchId, scroll, tight, children }: BranchScreenProps): ReactElement {
   const { id: userId, merchantId } = useMe()
   const tills = useRead('GET /merchants/:id/tills', merchantId ? { id: merchantId } : null)
   const [chosenId, setChosenId] = useState(branchId)
@@ -57,7 +60,8 @@ export function BranchScreen({ title, branchId, scroll, children }: BranchScreen
       branch && <Pill label={branch.name} />
     )
   return (
-    <Screen title={title} scroll={scroll} action={switcher}>
+    <Screen title={title} scroll={scroll} action={tight && switcher}>
+      {!tight && <View style={styles.switcher}>{switcher}</View>}
       {merchantId && branch ? (
         children(merchantId, branch.branchId)
       ) : merchantId ? (
@@ -84,3 +88,5 @@ export function BranchScreen({ title, branchId, scroll, children }: BranchScreen
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ switcher: { flexDirection: 'row' } })

@@ -11,7 +11,7 @@ function OwnersTill({ branchId }: { branchId: string }): ReactElement {
 
 export function TillScreen({ branchId }: { branchId?: string }): ReactElement {
   return (
-    <BranchScreen title={t('till.title')} branchId={branchId}>
+    <BranchScreen tight title={t('till.title')} branchId={branchId}>
       {(_, chosenId) => <OwnersTill key={chosenId} branchId={chosenId} />}
     </BranchScreen>
   )
