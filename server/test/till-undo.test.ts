@@ -111,3 +111,28 @@ test('an item that is listed, sold or redeemed cannot be taken back', async () =
   await till.redeem((await firstHeld(player, coupon)).code ?? '')
   expect((await till.undo(redeemed.id)).body.code).toBe('undo-items-moved')
 })
+
+test('an undo takes back quest progress, and is refused once the reward is claimed', async () => {
+  const { shop, stamp, coupon, player, till } = await counter()
+  const steps = [
+    { kind: 'collect' as const, count: 2 },
+    { kind: 'redeem' as const, count: 1 },
+  ]
+  const quest = { id: shop.merchantId, title: 'Regular', steps, rewardTemplateId: coupon, xp: 40 }
+  const { id } = await shop.owner.call('POST /merchants/:id/quests', quest)
+  await player.call('POST /quests/:id/accept', { id })
+  const { code } = await giveCoupon(world, player, coupon)
+  const visit = async () => [
+    (await till.grant(player, stamp, { quantity: 2 })).body,
+    (await till.redeem(code)).body,
+  ]
+
+  for (const entry of await visit()) await till.undo(entry.id)
+  expect((await player.call('GET /quests/:id', { id })).stepCounts).toEqual([0, 0])
+
+  const entries = await visit()
+  await player.call('POST /quests/:id/claim', { id })
+  for (const entry of entries) expect((await till.undo(entry.id)).body.code).toBe('undo-reward-claimed')
+  expect(await heldBy(player, stamp)).toBe(2)
+  expect((await till.lookUp(code)).body.code).toBe('already-used')
+})
