@@ -52,6 +52,8 @@ test('a seller sees the net and lists; a buyer with 100 gold pays 80; the seller
   await expectAccessible(buying)
   await tap(buying, 'Buy for 80 gold')
   await see(buying, 'You pay 80 gold and will have 20 gold left.')
+  // The payment goes through, but its reply is lost.
+  await buying.route('**/buy', (route) => route.fetch().then(() => route.abort()))
   await tap(buying, 'Buy')
   await see(buying, 'It is yours now')
   await shot(buying, 'market-bought')

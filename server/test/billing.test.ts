@@ -70,7 +70,7 @@ describe('with the fake store', () => {
   it("takes a deleted account's refund, and lets no other account use its receipt", async () => {
     const buyer = await world.player()
     const paid = await purchase(buyer, 'gold-100')
-    await world.db.rows(sql`UPDATE users SET status = 'deleted' WHERE id = ${buyer.id}`)
+    await buyer.call('DELETE /me')
     expect((await (await world.player()).send('POST /purchases/verify', paid)).body.code).toBe('receipt-used')
     await refund(paid)
     expect(await world.db.row(sql`SELECT state FROM purchases WHERE user_id = ${buyer.id}`)).toEqual({

@@ -39,6 +39,8 @@ describe('a trade', () => {
     expect(await buyer.call('GET /me')).toMatchObject({ gold: 20, silver: 0 })
     expect(await seller.call('GET /me')).toMatchObject({ gold: net, silver: 0 })
     expect(await holdingOf(world, itemId)).toMatchObject({ ownerId: buyer.id, state: 'owned' })
+    expect(await buyer.call('GET /listings/:id', { id })).toMatchObject({ boughtByCaller: true })
+    expect(await seller.call('GET /listings/:id', { id })).toMatchObject({ boughtByCaller: false })
     expect(await buy(await world.player({ gold: price }), id)).toMatchObject({ code: 'listing-sold' })
     const { recentSales } = await buyer.call('GET /items/:id/sale', { id: itemId })
     expect(recentSales.length).toBeGreaterThan(0)
@@ -191,7 +193,7 @@ describe('a listing', () => {
 
   it("is cancelled when its seller's account is deleted", async () => {
     const { seller, id } = await offer()
-    await world.command(async (tx) => tx.announceDeletion(await tx.lockPlayer(seller.id)))
+    await seller.call('DELETE /me')
     expect(await world.db.row(sql`SELECT state FROM listings WHERE id = ${id}`)).toEqual({
       state: 'cancelled',
     })

@@ -50,7 +50,7 @@ describe('membership', () => {
     expect(await ana.call('POST /party/hand-over', { userId: cy.id })).toMatchObject({ ownerId: cy.id })
     await cy.call('POST /party/leave')
     expect(await partyNow(ben)).toMatchObject({ ownerId: ana.id, memberIds: [ana.id, ben.id] })
-    await world.command(async (tx) => tx.announceDeletion(await tx.lockPlayer(ana.id)))
+    await ana.call('DELETE /me')
     expect(await partyNow(ben)).toMatchObject({ ownerId: ben.id, placesTaken: 1 })
     await ben.call('POST /party/leave')
     expect(await partyNow(ben)).toBeNull()

@@ -27,6 +27,7 @@ const listingDetail = listing.extend({
   terms: z.string(),
   /** True for a badge or a gacha pass of which the caller already holds one. */
   alreadyHeld: z.boolean(),
+  boughtByCaller: z.boolean(),
 })
 export type ListingDetail = z.infer<typeof listingDetail>
 

@@ -58,10 +58,10 @@ export function PlanTable({ current }: { current: PlanTier }): ReactElement {
   )
 }
 
-const useStyles = makeStyles(({ color, radius, space }) => ({
+const useStyles = makeStyles(({ color, space }) => ({
   cells: { flexDirection: 'row', gap: space.xs },
   cell: { flex: 1 },
-  tier: { paddingVertical: 6, borderRadius: radius.inner, borderWidth: 1, borderColor: color.outline },
+  tier: { paddingBottom: 6, borderBottomWidth: 3, borderColor: color.outline },
   currentTier: { borderColor: color.accent },
   ruled: { paddingTop: space.sm, borderTopWidth: 1, borderColor: color.outline },
 }))

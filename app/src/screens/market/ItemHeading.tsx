@@ -10,7 +10,7 @@ import { makeStyles } from '../../theme'
 /** What tells one unit from the next: its serial, its shop and its expiry. */
 export function unitFacts({ serial, supply, merchantName, expiresAt }: ReceivedItem): string[] {
   return [
-    serial !== null && supply !== null ? t('market.serial', { serial, supply }) : null,
+    serial !== null && supply !== null ? t('draws.serial', { serial, supply }) : null,
     merchantName,
     expiresAt && t('market.expires', { date: formatDate(expiresAt) }),
   ].filter((fact) => fact !== null)

@@ -20,7 +20,7 @@ export function CancelListingButton({ listing }: { listing: Listing }): ReactEle
 
 interface ListingActionsProps {
   listing: ListingDetail
-  onBought: (listing: Listing) => void
+  onBought: () => void
 }
 
 /** Buy, or what stands in the way and where to mend it. */
@@ -42,7 +42,7 @@ export function ListingActions({ listing, onBought }: ListingActionsProps): Reac
     const result = await act('POST /listings/:id/buy', { id })
     if (!result.ok) return
     haptic('success')
-    onBought(result.data)
+    onBought()
   }
 
   if (state !== 'open') {

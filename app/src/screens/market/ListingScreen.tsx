@@ -1,18 +1,19 @@
 import type { Listing, ListingDetail } from '@stamp/core/contract/market'
 import { useState, type ReactElement } from 'react'
-import { Button, Card, CurrencyPill, Row, Screen, Section, Text, Tray } from '../../components'
+import { Button, Card, Row, Screen, Section, Text, Tray } from '../../components'
 import { StaleNote } from '../../components/Loaded'
-import { formatDate, itemDescription, itemName, t } from '../../i18n'
+import { itemDescription, itemName, t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { useMe, useRead } from '../../state'
 import { OddsList } from '../draws/OddsList'
 import { ItemHeading } from './ItemHeading'
 import { ListingActions } from './ListingActions'
-import { Price } from './Price'
+import { Price, priceText } from './Price'
 import { Unavailable } from './Unavailable'
 
 function Facts({ listing }: { listing: ListingDetail }): ReactElement {
-  const { item, terms, sellerId, sellerHandle } = listing
+  const me = useMe()
+  const { item, terms, currency, price, sellerId, sellerHandle } = listing
   const { merchantId, merchantName } = item
   const description = itemDescription({ ...listing, platformKey: item.platformKey })
   return (
@@ -22,8 +23,8 @@ function Facts({ listing }: { listing: ListingDetail }): ReactElement {
         <Row
           icon="tag"
           title={t('market.price')}
-          subtitle={t('market.listedOn', { date: formatDate(listing.createdAt) })}
-          trailing={<Price currency={listing.currency} price={listing.price} />}
+          subtitle={t('market.youHave', { balance: priceText({ currency, price: me[currency] }) })}
+          trailing={<Price currency={currency} price={price} />}
         />
         <Row
           icon="user"
@@ -78,13 +79,13 @@ function Reports({ listing: { item, sellerId, sellerHandle } }: { listing: Listi
 export function ListingScreen({ listingId }: { listingId: string }): ReactElement {
   const me = useMe()
   const read = useRead('GET /listings/:id', { id: listingId })
-  const [bought, setBought] = useState<Listing>()
-  const listing = bought ?? read.data
+  const [paid, setPaid] = useState(false)
+  const listing = read.data
   const title = t('market.listing')
   if (!listing) return <Unavailable title={title} read={read} tab="Market" />
 
-  const balance = <CurrencyPill currency={listing.currency} amount={me[listing.currency]} />
-  if (bought || !read.data) {
+  // The server's word covers a payment whose reply was lost.
+  if (paid || listing.boughtByCaller) {
     const footer = (
       <>
         <Button
@@ -95,7 +96,7 @@ export function ListingScreen({ listingId }: { listingId: string }): ReactElemen
       </>
     )
     return (
-      <Screen title={title} action={balance} footer={footer}>
+      <Screen title={title} footer={footer}>
         <ItemHeading item={listing.item} cheer={t('market.bought')} />
       </Screen>
     )
@@ -103,13 +104,12 @@ export function ListingScreen({ listingId }: { listingId: string }): ReactElemen
   return (
     <Screen
       title={title}
-      action={balance}
       onRefresh={read.refetch}
-      footer={<ListingActions listing={read.data} onBought={setBought} />}
+      footer={<ListingActions listing={listing} onBought={() => setPaid(true)} />}
     >
       <StaleNote read={read} />
       <ItemHeading item={listing.item} />
-      <Facts listing={read.data} />
+      <Facts listing={listing} />
       {listing.sellerId !== me.id && <Reports listing={listing} />}
     </Screen>
   )

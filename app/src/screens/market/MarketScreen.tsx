@@ -2,7 +2,7 @@ import type { Listing } from '@stamp/core/contract/market'
 import { RARITIES, type ItemType, type Rarity } from '@stamp/core/rules/items'
 import { CURRENCIES, splitPrice, type Currency } from '@stamp/core/rules/market'
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import {
   Button,
   ChipRow,
@@ -25,6 +25,9 @@ import { Price, priceText } from './Price'
 
 type Shelf = 'all' | Currency | 'mine'
 
+/** Both balances fit beside the title up to this amount, on a screen at least this wide. */
+const HEADER_FITS = { amount: 9999, width: 360 }
+
 function ListingTile({ listing }: { listing: Listing }): ReactElement {
   const styles = useStyles()
   const me = useMe()
@@ -38,7 +41,7 @@ function ListingTile({ listing }: { listing: Listing }): ReactElement {
       caption={isMine ? ownCaption : (unitFacts(item)[0] ?? t(`itemType.${item.type}`))}
       onPress={() => go.to('Listing', { listingId: id })}
       footer={
-        <View style={styles.offer}>
+        <View style={styles.wrapping}>
           <Price currency={currency} price={price} />
           {!isMine && me.rankIndex < minRank && (
             <View accessible role="img" aria-label={t('market.lockedUntil', { minRank })} style={styles.lock}>
@@ -53,6 +56,8 @@ function ListingTile({ listing }: { listing: Listing }): ReactElement {
 }
 
 export function MarketScreen(): ReactElement {
+  const styles = useStyles()
+  const { width, fontScale } = useWindowDimensions()
   const me = useMe()
   const [shelf, setShelf] = useState<Shelf>('all')
   const [{ type, rarity }, setFilters] = useState<{ type?: ItemType; rarity?: Rarity }>({})
@@ -63,8 +68,15 @@ export function MarketScreen(): ReactElement {
   const read = isMine ? mine : onSale
   const sell = { label: t('market.sellAnItem'), onPress: () => go.to('ChooseSale') }
 
+  const balances = CURRENCIES.map((name) => (
+    <CurrencyPill key={name} currency={name} amount={me[name]} onPress={() => go.to('GoldStore')} />
+  ))
+  const inHeader =
+    width / fontScale >= HEADER_FITS.width && Math.max(me.gold, me.silver) <= HEADER_FITS.amount
+
   const header = (
     <>
+      {!inHeader && <View style={styles.wrapping}>{balances}</View>}
       <Segmented<Shelf>
         label={t('tab.Market')}
         value={shelf}
@@ -107,13 +119,7 @@ export function MarketScreen(): ReactElement {
     )
 
   return (
-    <Screen
-      title={t('tab.Market')}
-      scroll={false}
-      action={CURRENCIES.map((name) => (
-        <CurrencyPill key={name} currency={name} amount={me[name]} onPress={() => go.to('GoldStore')} />
-      ))}
-    >
+    <Screen title={t('tab.Market')} scroll={false} action={inHeader && balances}>
       <List
         read={read}
         items={read.items}
@@ -128,6 +134,6 @@ export function MarketScreen(): ReactElement {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  offer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
   lock: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }))

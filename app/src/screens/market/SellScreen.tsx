@@ -90,10 +90,11 @@ export function SellScreen({ itemId }: { itemId: string }): ReactElement {
   if (!read.data) return <Unavailable title={t('market.sell')} read={read} tab="Inventory" />
   const { listing } = read.data
   if (!listing) return <SellForm sale={read.data} />
+  // Done lies where List was, so that a second tap does not cancel.
   const footer = (
     <>
-      <Button label={t('common.done')} onPress={go.back} />
       <CancelListingButton listing={listing} />
+      <Button label={t('common.done')} onPress={go.back} />
     </>
   )
   return (

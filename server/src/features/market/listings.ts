@@ -89,9 +89,18 @@ export const listingDetail: Handler<'GET /listings/:id'> = async ({ db, caller, 
   const listing = await readListing(db, caller.userId, input.id, now)
   const { templateId } = listing.item
   const template = (await readTemplates(db, [templateId], now)).get(templateId) ?? refuse('not-found')
-  const held = await alreadyHeld(db, caller.userId, [template], now)
+  const [held, purchase] = await Promise.all([
+    alreadyHeld(db, caller.userId, [template], now),
+    db.row(sql`SELECT id FROM listings WHERE id = ${listing.id} AND buyer_id = ${caller.userId}`),
+  ])
   const { description, terms } = template
-  return { ...listing, description, terms, alreadyHeld: held.size > 0 }
+  return {
+    ...listing,
+    description,
+    terms,
+    alreadyHeld: held.size > 0,
+    boughtByCaller: purchase !== undefined,
+  }
 }
 
 export const itemSale: Handler<'GET /items/:id/sale'> = async ({ db, caller, input, now }) => {
