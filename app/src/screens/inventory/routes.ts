@@ -4,7 +4,7 @@ import { Unbuilt } from '../../navigation/Unbuilt'
 export interface InventoryScreens {
   Inventory: NoParams
   Item: { itemId: string }
-  StampCard: { merchantId: string }
+  StampCard: { merchantId: string; cardId?: string }
   Coupon: { itemId: string }
   Album: { merchantId?: string }
 }
