@@ -69,7 +69,7 @@ test('with location denied, shops are listed by city and check-in is off', async
 
 test('a check-in at 95 XP reaches rank 1 and names the next perk', async () => {
   const player = await world.player({ xp: 95 })
-  const page = await open(player, { ...away(50), motion: true })
+  const page = await open(player, { ...away(50), motion: true, path: `map?branchId=${shop.branchId}` })
   await tap(page, 'Check in · +10 XP')
   await see(page, 'You are now rank 1: Stroller')
   await see(page, 'Next perk at rank 2: 2 check-ins a day')
@@ -125,11 +125,11 @@ test('a check-in whose reply is lost is celebrated, and paid once', async () => 
   expect((await player.call('GET /me')).xp).toBe(10)
 })
 
-test('the app rolls over at midnight by itself', async () => {
+test('the app rolls over by itself at the shop’s midnight, whatever the phone’s zone', async () => {
   const player = await world.player()
   await world.setClock('2027-03-10T23:59:58Z')
   await checkInAt(player, shop)
-  const page = await open(player, away(50))
+  const page = await open(player, { ...away(50), timeZone: 'Pacific/Kiritimati' })
   await page.getByRole('button', { name: /Harbour Roasters.*Visited today/ }).waitFor()
   await world.setClock('2027-03-11T00:00:01Z')
   await see(page, 'Check in before midnight to keep your streak')

@@ -156,6 +156,24 @@ describe('a streak', () => {
     })
   })
 
+  test('turns with the daily goals at the branch’s midnight, to the second', async () => {
+    const tokyo = await world.shop({ place: { lat: 35.68, lng: 139.69 } })
+    const player = await world.player()
+    const at = async (time: string) => {
+      await world.setClock(`2027-05-${time}+09:00`)
+      return (await checkInAt(player, tokyo)).body
+    }
+    const [first] = [await at('07T12:00'), await at('08T12:00'), await at('09T12:00')]
+    const [before, after] = [await at('10T23:59:59'), await at('11T00:00:01')]
+    expect([before, after]).toMatchObject([
+      { streakDays: 4, xpAwarded: 25 },
+      { streakDays: 5, xpAwarded: 30 },
+    ])
+    const everyDay = first.progress.filter(({ id }) => before.progress.some((note) => note.id === id))
+    expect(everyDay).not.toEqual([])
+    expect(after.progress).toEqual(expect.arrayContaining(everyDay))
+  })
+
   test('has a history that pages newest first', async () => {
     const player = await world.player({ xp: 300 })
     await keepStreak(player, 3)

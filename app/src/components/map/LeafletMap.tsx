@@ -86,7 +86,10 @@ export default function LeafletMap({
   useEffect(() => {
     if (!map || !tiles) return
     const streets = tileLayer(tiles.url, { maxZoom: OPTIONS.maxZoom }).addTo(map)
-    const credit = control.attribution({ prefix: false }).addAttribution(tiles.attribution).addTo(map)
+    const credit = control
+      .attribution({ prefix: false, position: 'bottomleft' })
+      .addAttribution(tiles.attribution)
+      .addTo(map)
     credit.getContainer()?.style.setProperty('margin-bottom', `${bottom}px`)
     return () => {
       streets.remove()
@@ -102,7 +105,7 @@ export default function LeafletMap({
         aria-label={t('tab.Map')}
         style={{ flex: 1, background: theme.color.page }}
       />
-      {map && <LeafletRings map={map} centre={me ?? camera.centre} zoom={zoom} />}
+      {map && <LeafletRings map={map} centre={me ?? camera.centre} isPlayer={me !== null} zoom={zoom} />}
       {map && me && (
         <LeafletMarker map={map} point={me} layer={0}>
           <View role="img" aria-label={t('checkIn.map.you')}>

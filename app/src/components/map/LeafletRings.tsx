@@ -14,11 +14,13 @@ const SMALLEST_LABELLED_PX = 44
 interface LeafletRingsProps {
   map: Leaflet
   centre: Point
+  /** Only a player has a reach, which fills the first ring. */
+  isPlayer: boolean
   zoom: number
 }
 
 /** Distance rings, which give scale to a map that has no street tiles. */
-export function LeafletRings({ map, centre: { lat, lng }, zoom }: LeafletRingsProps): ReactElement {
+export function LeafletRings({ map, centre: { lat, lng }, isPlayer, zoom }: LeafletRingsProps): ReactElement {
   const { color } = useTheme()
 
   useEffect(() => {
@@ -28,14 +30,14 @@ export function LeafletRings({ map, centre: { lat, lng }, zoom }: LeafletRingsPr
         radius,
         weight: 1,
         interactive: false,
-        ...(radius === CHECK_IN_RADIUS_M
+        ...(isPlayer && radius === CHECK_IN_RADIUS_M
           ? { ...reach, fillOpacity: 0.1 }
           : { color: color.muted, opacity: 0.3, fill: false }),
       }),
     )
     const group = layerGroup(rings).addTo(map)
     return () => void group.remove()
-  }, [map, lat, lng, color])
+  }, [map, lat, lng, isPlayer, color])
 
   const middle = map.project([lat, lng], zoom)
   return (

@@ -78,6 +78,7 @@ export const checkIn = {
     lostOne: 'Your {{days}}-day streak ended: {{weekday}}, {{date}} had no check-in.',
     lostMany: 'Your {{days}}-day streak ended: {{missed}} days from {{weekday}}, {{date}} had no check-in.',
     kept: 'Your XP and items are safe, and any shop starts a new one.',
+    freezesKept: 'Your freezes could not cover that, so they stay armed for the next streak.',
     restarted: 'Your XP and items are safe, and today is a fresh start.',
   },
   day: {
@@ -116,6 +117,7 @@ export const checkIn = {
   streak: {
     title: 'Your streak',
     none: 'No streak yet',
+    restart: 'Start again today',
     endsIn: 'Today ends in {{span}}, {{zone}} time',
     counted: 'Today counts. Tomorrow opens in {{span}}, {{zone}} time',
     nearest: '{{name}} is {{distance}} away',

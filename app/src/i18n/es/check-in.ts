@@ -84,6 +84,7 @@ export const checkIn: Translation<typeof english> = {
     lostMany:
       'Tu racha de {{days}} días terminó: {{missed}} días sin check-in desde el {{weekday}} {{date}}.',
     kept: 'Conservas tu XP y tus objetos, y cualquier tienda inicia otra.',
+    freezesKept: 'Tus protectores no alcanzaban a cubrirlo, así que siguen activados para la próxima.',
     restarted: 'Conservas tu XP y tus objetos, y hoy empiezas de nuevo.',
   },
   day: {
@@ -122,6 +123,7 @@ export const checkIn: Translation<typeof english> = {
   streak: {
     title: 'Tu racha',
     none: 'Aún sin racha',
+    restart: 'Empieza otra hoy',
     endsIn: 'Hoy termina en {{span}}, hora de {{zone}}',
     counted: 'Hoy ya cuenta. Mañana empieza en {{span}}, hora de {{zone}}',
     nearest: '{{name}} está a {{distance}}',

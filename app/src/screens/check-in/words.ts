@@ -1,4 +1,4 @@
-import type { LostRun } from '@stamp/core/contract/check-in'
+import type { LostRun, Standing } from '@stamp/core/contract/check-in'
 import type { Bonus } from '@stamp/core/rules/bonuses'
 import { PLATFORM_ITEMS, type PlatformItem, type PlatformKey } from '@stamp/core/rules/platform-items'
 import { formatDate, formatDistance, formatDuration, itemName, t } from '../../i18n'
@@ -33,4 +33,10 @@ export function lostMessage(lost: LostRun | null): string | null {
   const { days, missedDays: missed, firstMissedDay: day } = lost
   const values = { days, missed, weekday: formatDate(day, 'weekday'), date: formatDate(day, 'day') }
   return missed === 1 ? t('checkIn.notice.lostOne', values) : t('checkIn.notice.lostMany', values)
+}
+
+/** The same news before the next check-in, with what the player keeps. */
+export function lostNotice({ lost, freezesReady }: Standing): string | null {
+  const ended = lostMessage(lost)
+  return ended && `${ended} ${t(freezesReady > 0 ? 'checkIn.notice.freezesKept' : 'checkIn.notice.kept')}`
 }

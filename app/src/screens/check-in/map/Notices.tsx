@@ -9,7 +9,7 @@ import { isBlocked } from '../../../state/position'
 import { locationRemedy } from '../problems'
 import type { Surroundings } from '../surroundings'
 import { useHeldFreeze } from '../useHeldFreeze'
-import { lostMessage, timeUntil } from '../words'
+import { lostNotice, timeUntil } from '../words'
 
 const CLOSING_MS = 3 * HOUR_MS
 /** After this many days a lost streak is old news, and only the streak screen mentions it. */
@@ -34,9 +34,9 @@ function AtRisk({ endsAt, freezesReady }: Standing): ReactElement {
 function StreakNotice({ today }: { today: Standing }): ReactNode {
   if (today.checkedInToday) return null
   if (today.streakDays > 0) return <AtRisk {...today} />
-  const ended = lostMessage(today.lost)
+  const ended = lostNotice(today)
   if (!ended || (today.lost?.missedDays ?? 0) > MOURNING_DAYS) return null
-  return <Banner icon="sunrise" message={`${ended} ${t('checkIn.notice.kept')}`} />
+  return <Banner icon="sunrise" message={ended} />
 }
 
 /** What the player should know before anything else on the home tab. */

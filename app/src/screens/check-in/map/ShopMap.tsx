@@ -28,7 +28,7 @@ import { useCamera } from './useCamera'
 import type { Choice } from './useChosenShop'
 
 /** About what the header and an open sheet cover. */
-const COVERED = { top: 130, sheet: 240 }
+const COVERED = { top: 110, sheet: 240 }
 const LOOKS = { near: 'solid', far: 'outline', visited: 'quiet' } as const
 const LAYERS = { visited: 1, far: 2, near: 3, chosen: 4 }
 
@@ -97,17 +97,11 @@ export function ShopMap({ around, choice, onList }: ShopMapProps): ReactElement 
             action={{ label: t('common.retry'), onPress: nearby.refetch }}
           />
         )}
-        <View style={styles.tools}>
-          <View style={styles.badges}>
-            <DemoButton />
-            {camera && !fix && <Pill tone="muted" icon="navigation" label={t('checkIn.map.locating')} />}
-            {!isOnline && <Pill tone="muted" icon="wifi-off" label={t('common.offline')} />}
-            {nearby.hasMore && (
-              <Pill icon="plus" label={t('checkIn.map.morePins')} onPress={nearby.loadMore} />
-            )}
-          </View>
-          {fix && <IconButton icon="crosshair" label={t('checkIn.map.recentre')} onPress={recentre} />}
-          <IconButton icon="list" label={t('checkIn.map.showList')} onPress={() => onList('nearby')} />
+        <View style={styles.badges}>
+          <DemoButton />
+          {camera && !fix && <Pill tone="muted" icon="navigation" label={t('checkIn.map.locating')} />}
+          {!isOnline && <Pill tone="muted" icon="wifi-off" label={t('common.offline')} />}
+          {nearby.hasMore && <Pill icon="plus" label={t('checkIn.map.morePins')} onPress={nearby.loadMore} />}
         </View>
         {!camera && (
           <View style={styles.middle}>
@@ -118,6 +112,12 @@ export function ShopMap({ around, choice, onList }: ShopMapProps): ReactElement 
               action={browse}
             />
             <DemoInvitation />
+          </View>
+        )}
+        {!choice.shop && (
+          <View style={styles.tools}>
+            {fix && <IconButton icon="crosshair" label={t('checkIn.map.recentre')} onPress={recentre} />}
+            <IconButton icon="list" label={t('checkIn.map.showList')} onPress={() => onList('nearby')} />
           </View>
         )}
         {nearby.data?.items.length === 0 && !choice.shop && (
@@ -138,16 +138,14 @@ const useStyles = makeStyles(({ color, space }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, pointerEvents: 'box-none' },
   // The halo keeps it readable over a phone's street map.
   title: { flex: 1, textShadowColor: color.page, textShadowRadius: 6 },
-  tools: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, pointerEvents: 'box-none' },
+  tools: { flexDirection: 'row', alignSelf: 'flex-end', gap: space.sm, marginTop: 'auto' },
   badges: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
-    minHeight: 44,
     pointerEvents: 'box-none',
   },
   middle: { flex: 1, justifyContent: 'center' },
-  empty: { marginTop: 'auto', padding: space.lg, paddingBottom: space.sm },
+  empty: { padding: space.lg, paddingBottom: space.sm },
 }))

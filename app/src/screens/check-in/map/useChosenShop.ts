@@ -1,6 +1,6 @@
+import { NavigationContext } from '@react-navigation/native'
 import type { Pin } from '@stamp/core/contract/check-in'
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
-import { go } from '../../../navigation/go'
+import { use, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { toast, useIsVisible, useRead } from '../../../state'
 import { openShops, toShop, type Shop, type Surroundings } from '../surroundings'
 
@@ -37,13 +37,15 @@ export function useChosenShop(around: Surroundings, linkedId: string | undefined
   const openNames = open.map(nameOf).sort().join()
   useEffect(() => offer(), [openNames])
 
+  // The screen's own handle, since a link that opens the app is followed before `go` is ready.
+  const navigation = use(NavigationContext)
   const nearbyLink = around.shops.find(({ id }) => id === linkedId)
   const link = useRead('GET /branches/:id/pin', linkedId && !nearbyLink ? { id: linkedId } : null)
   const linked = nearbyLink ?? link.data
   const followLink = useEffectEvent(() => {
     if (linked) present(linked)
     else if (link.error) toast(link.error.message, 'error')
-    go.setParams<'Map'>({ branchId: undefined })
+    navigation?.setParams({ branchId: undefined })
   })
   const hasLinkSettled = isVisible && linkedId !== undefined && (linked ?? link.error) !== undefined
   useEffect(() => {

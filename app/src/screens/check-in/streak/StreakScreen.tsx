@@ -13,7 +13,7 @@ import { ReminderRows } from '../reminder/ReminderRows'
 import { useSurroundings, type Shop } from '../surroundings'
 import { useHeldFreeze } from '../useHeldFreeze'
 import { WeekStrip } from '../WeekStrip'
-import { lostMessage, platformItem, timeUntil, zoneName } from '../words'
+import { lostNotice, platformItem, timeUntil, zoneName } from '../words'
 import { BonusLadder } from './BonusLadder'
 import { Calendar } from './Calendar'
 import { NextRewards } from './NextRewards'
@@ -37,7 +37,9 @@ function StreakCard({ standing, shops }: { standing: Standing; shops: Shop[] }):
         <Flame size={48} lit={count > 0} />
         <View style={styles.texts}>
           <Text variant="figure" tone={count > 0 ? 'accent' : 'text'}>
-            {count > 0 ? t('time.days', { count }) : t('checkIn.streak.none')}
+            {count > 0
+              ? t('time.days', { count })
+              : t(standing.lost ? 'checkIn.streak.restart' : 'checkIn.streak.none')}
           </Text>
           <Text variant="caption">
             {t(checkedInToday ? 'checkIn.streak.counted' : 'checkIn.streak.endsIn', deadline)}
@@ -73,13 +75,13 @@ function PowerUpRows({ freezesReady, doubleXpArmed, extraCheckIn }: Standing): R
 
 export function StreakScreen(): ReactElement {
   const { streak, shops } = useSurroundings()
-  const ended = lostMessage(streak.data?.lost ?? null)
+  const ended = streak.data && lostNotice(streak.data)
   return (
     <Screen title={t('checkIn.streak.title')} onRefresh={streak.refetch}>
       <Loaded read={streak}>
         {(standing) => (
           <>
-            {ended && <Banner icon="sunrise" message={`${ended} ${t('checkIn.notice.kept')}`} />}
+            {ended && <Banner icon="sunrise" message={ended} />}
             <StreakCard standing={standing} shops={shops} />
             <Tray across>
               <Figure value={formatNumber(standing.best)} label={t('checkIn.streak.best')} />
