@@ -5,6 +5,7 @@ import { ItemRow, ShopLogo } from '../../components/art'
 import { formatNumber, t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { usePagedRead, useRead } from '../../state'
+import { MerchantCards } from '../inventory/MerchantCards'
 import { ProfileCodeCard } from './ProfileCodeCard'
 import { ShowMore } from './ShowMore'
 
@@ -48,6 +49,7 @@ function AtCounter({ place }: { place: Place }): ReactElement {
       />
       <ProfileCodeCard />
       <UsableCoupons merchantId={merchantId} />
+      <MerchantCards merchantId={merchantId} />
     </>
   )
 }
