@@ -40,7 +40,10 @@ export function useLiveFeed(): LiveFeed {
   useEffect(() => {
     const onNew: ServerEvents['feed:new'] = (event) =>
       apply((pages) => {
-        if (!pages.flat().some(({ id }) => id === event.id)) pages[0]?.unshift(event)
+        if (pages.flat().some(({ id }) => id === event.id)) return
+        pages[0]?.push(event)
+        // Events from another server can arrive out of order.
+        pages[0]?.sort((a, b) => (a.id < b.id ? 1 : -1))
       })
     const onReaction: ServerEvents['feed:reaction'] = ({ eventId, userId, emoji }) =>
       apply((pages) => {
