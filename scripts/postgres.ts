@@ -97,3 +97,16 @@ export async function startCluster({ fsync = true, settings }: ClusterOptions = 
     },
   }
 }
+
+/** Runs work on a throwaway cluster, and removes it afterwards, also after Ctrl-C. */
+export async function withCluster(
+  options: ClusterOptions,
+  work: (cluster: Cluster) => Promise<void>,
+): Promise<void> {
+  const cluster = await startCluster(options)
+  let stopping: Promise<void> | undefined
+  const stop = (): Promise<void> => (stopping ??= cluster.stop())
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => void stop().finally(() => process.exit(1)))
+  await work(cluster).finally(stop)
+}
