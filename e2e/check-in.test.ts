@@ -7,10 +7,11 @@ import { expectAccessible, see, seeNo, shot, tap, text, useApp } from './support
 
 const { world, open } = useApp()
 let shop: Shop
+let bookshop: Shop
 
 beforeAll(async () => {
   shop = await world.shop()
-  await world.shop({ name: 'Paper Lantern Books', place: metresNorthOf(LISBON, -200) })
+  bookshop = await world.shop({ name: 'Paper Lantern Books', place: metresNorthOf(LISBON, -200) })
   await world.shop({ name: 'Moon Crumb Bakery', city: 'Évora', place: { lat: 38.57, lng: -7.91 } })
 })
 
@@ -69,7 +70,7 @@ test('with location denied, shops are listed by city and check-in is off', async
 
 test('a check-in at 95 XP reaches rank 1 and names the next perk', async () => {
   const player = await world.player({ xp: 95 })
-  const page = await open(player, { ...away(50), motion: true, path: `map?branchId=${shop.branchId}` })
+  const page = await open(player, { ...away(50), motion: true })
   await tap(page, 'Check in · +10 XP')
   await see(page, 'You are now rank 1: Stroller')
   await see(page, 'Next perk at rank 2: 2 check-ins a day')
@@ -106,10 +107,11 @@ test('offline, the saved pins show with a badge and a check-in asks to connect',
   await page.route(/\/(me|config|streak|branches|check-ins|merchants|inventory|inbox)\b/, (route) =>
     route.abort(),
   )
-  await page.reload()
+  await page.goto(`/app/map?branchId=${bookshop.branchId}`)
 
   await see(page, 'Offline')
-  await page.getByRole('button', { name: /Paper Lantern Books/ }).waitFor()
+  await see(page, 'Quay Street · 250 m away')
+  await tap(page, /Harbour Roasters.*In range/)
   await tap(page, 'Check in · +10 XP')
   await see(page, 'Connect to continue')
   await shot(page, 'check-in-offline')

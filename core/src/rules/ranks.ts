@@ -13,8 +13,6 @@ export const RANKS = [
   { key: 'overlord', xp: 30_000 },
 ] as const
 
-export type RankKey = (typeof RANKS)[number]['key']
-
 export interface Perks {
   dailyCheckIns: number
   questSlots: number

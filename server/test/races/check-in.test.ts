@@ -30,7 +30,7 @@ test('32 retries at once all get the first answer', async () => {
 test('check-ins at eight shops at once keep to the allowance, and pay the day’s bonus once', async () => {
   const shops = await Promise.all(times(8, () => world.shop()))
   const player = await world.player({ xp: 300 })
-  for (const _day of [1, 2]) {
+  for (let day = 1; day < 3; day++) {
     await checkInAt(player, shops[0]!)
     await world.advance(DAY_MS)
   }

@@ -27,12 +27,17 @@ export function useChosenShop(around: Surroundings, linkedId: string | undefined
 
   // Each shop is offered once a day, so that a closed sheet stays closed, also in a street full of shops.
   const offered = useRef(new Set<string>())
+  const lastOffer = useRef<Pin>(null)
   const open = openShops(around)
   const nameOf = ({ id }: Pin): string => `${around.today?.today} ${id}`
   const offer = useEffectEvent(() => {
     const fresh = open.find((candidate) => !offered.current.has(nameOf(candidate)))
     for (const candidate of open) offered.current.add(nameOf(candidate))
-    if (fresh && shop?.state !== 'near' && !linkedId) present(fresh)
+    // An offer never takes the place of a shop that the player asked to see.
+    const isFree = !shop || shop.state === 'visited' || (shop.state === 'far' && pin === lastOffer.current)
+    if (!fresh || !isFree || linkedId) return
+    lastOffer.current = fresh
+    present(fresh)
   })
   const openNames = open.map(nameOf).sort().join()
   useEffect(() => offer(), [openNames])
