@@ -19,7 +19,7 @@ test('blocking a seller takes their listings out of the market, and unblocking b
   }
   const page = await open(buyer, { path: 'market' })
   await tap(page, 'Double XP')
-  await tap(page, '@oak')
+  await tap(page, /oak Seller/)
   await see(page, 'Best streak')
   await shot(page, 'player')
   await tap(page, 'Block')

@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib'
 import type { Page } from 'playwright-core'
 import { expect, test } from 'vitest'
+import { signIn } from '../server/src/stand-in/client'
 import { expectAccessible, fill, see, shot, tap, useApp } from './support'
 
 const { world, open } = useApp()
@@ -105,4 +106,35 @@ test('a link opened while signed out continues after signing in, and little scri
   await see(page, 'Enter the code')
   await page.keyboard.type('123456')
   await see(page, 'Delete account')
+})
+
+test('an owner goes from the welcome straight to setting up a shop', async () => {
+  const page = await open(await signIn(world.url, 'owner@example.com'), {
+    viewport: { width: 1280, height: 800 },
+  })
+  await tap(page, 'As a shop owner', 'radio')
+  await tap(page, 'Continue')
+  await page.waitForURL('**/app/shop/setup')
+  await shot(page, 'wide')
+  await tap(page, 'Back')
+  await tap(page, 'Profile', 'tab')
+  await see(page, 'Set up your shop')
+})
+
+test('with the server out of reach the app opens from its cache, refuses actions, and recovers by itself', async () => {
+  const person = await world.player({ handle: 'sable' })
+  const page = await open(person, { path: 'settings' })
+  await see(page, 'Market sales')
+  await expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).toContain('sable')
+  await page.route('**/*', (route) =>
+    route.request().resourceType() === 'fetch' ? route.abort() : route.continue(),
+  )
+  await page.reload()
+  await see(page, person.email)
+  await tap(page, 'Merchant mode', 'switch')
+  await page.getByRole('status').getByText('Connect to continue').waitFor()
+  await shot(page, 'offline')
+
+  await page.unroute('**/*')
+  await see(page, 'Market sales')
 })

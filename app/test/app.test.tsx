@@ -4,8 +4,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { getItemAsync } from 'expo-secure-store'
 import { Linking } from 'react-native'
 import { App } from '../App'
+import { watchLinks } from '../src/device/links'
 import { restoreSession } from '../src/state/session'
 import { answerWith, ME } from './support'
+
+jest.mock('../src/device/reminders', () => require('../src/device/reminders.web'))
 
 test('on a phone, a link waits for the sign-in, the token goes to the keychain, and signing out clears both', async () => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue('loyaltystamp://app/settings')
@@ -15,6 +18,7 @@ test('on a phone, a link waits for the sign-in, the token goes to the keychain, 
     'GET /me': ME,
     'POST /auth/sign-out': {},
   })
+  watchLinks()
   await restoreSession()
   render(<App />)
 

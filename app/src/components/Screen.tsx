@@ -1,9 +1,11 @@
 import { NavigationContext } from '@react-navigation/native'
-import { use, useState, type ReactElement, type ReactNode } from 'react'
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { onBackButton } from '../device/back-button'
 import { AboveKeyboard, FieldScrollView } from '../device/keyboard'
 import { t } from '../i18n'
+import { useIsVisible } from '../state'
 import { makeStyles, useTheme } from '../theme'
 import { Banner } from './Banner'
 import { LeaveGuard } from './form/LeaveGuard'
@@ -52,6 +54,9 @@ export function Screen({
   const inTabs = use(InTabsContext)
   const refreshControl = usePullToRefresh(onRefresh)
   const [footerHeight, setFooterHeight] = useState(0)
+
+  const visible = useIsVisible()
+  useEffect(() => (visible && onBack ? onBackButton(onBack) : undefined), [visible, onBack])
 
   const goBack = onBack ?? (navigation && !inTabs ? () => navigation.goBack() : undefined)
   const hasFooter = Boolean(footer) || form?.problem !== undefined

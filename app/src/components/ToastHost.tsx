@@ -47,7 +47,8 @@ const useStyles = makeStyles(({ color, radius, size, space }) => ({
     width: '100%',
     maxWidth: size.column - space.xl,
     minHeight: 54,
-    marginTop: space.md,
+    // Clear of the header, whose back button and balance stay in view.
+    marginTop: space.lg + size.touch + space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.card,

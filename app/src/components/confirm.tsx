@@ -1,5 +1,6 @@
-import { useSyncExternalStore, type ReactNode } from 'react'
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react'
 import { t } from '../i18n'
+import { watchStatus } from '../state/store'
 import { Button } from './Button'
 import { DialogFrame } from './DialogFrame'
 import { Text } from './Text'
@@ -46,6 +47,15 @@ const useIsTopmost = createTopmost()
 export function ConfirmHost(): ReactNode {
   const question = useSyncExternalStore(subscribe, () => asked)
   const isTopmost = useIsTopmost()
+  // A question must not outlive the session that it was asked in.
+  useEffect(
+    () =>
+      watchStatus(
+        (status) => status.session,
+        () => asked?.answer(false),
+      ),
+    [],
+  )
   if (!question || !isTopmost) return null
   const { title, message, confirmLabel, cancelLabel, danger, answer } = question
   return (

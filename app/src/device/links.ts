@@ -1,10 +1,14 @@
 import { Linking } from 'react-native'
 
 // A link that arrives while nobody is signed in waits here for the navigator.
-let waitingLink = Linking.getInitialURL()
-Linking.addEventListener('url', ({ url }) => {
-  waitingLink = Promise.resolve(url)
-})
+let waitingLink: Promise<string | null> = Promise.resolve(null)
+
+export function watchLinks(): void {
+  waitingLink = Linking.getInitialURL()
+  Linking.addEventListener('url', ({ url }) => {
+    waitingLink = Promise.resolve(url)
+  })
+}
 
 export function launchLink(): Promise<string | null> {
   return waitingLink

@@ -1,5 +1,7 @@
 // In a browser the address bar holds the link until the navigator reads it.
 
+export function watchLinks(): void {}
+
 export function launchLink(): Promise<string | null> {
   return Promise.resolve(location.href)
 }

@@ -19,7 +19,7 @@ function eraseSession(): void {
   store.dispatch(api.util.resetApiState())
   forgetLink()
   void wipeAccountStorage()
-  void writeSecret(SECRET_NAME, null)
+  if (!currentStatus().session) void writeSecret(SECRET_NAME, null)
 }
 
 export async function restoreSession(): Promise<void> {
@@ -35,9 +35,8 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function startSession(session: Session): Promise<void> {
-  endSession()
-  await writeSecret(SECRET_NAME, JSON.stringify(session))
   store.dispatch(statusChanged({ session, endedBy: null }))
+  await writeSecret(SECRET_NAME, JSON.stringify(session))
 }
 
 /** Forgets the session on this phone, without telling the server. */

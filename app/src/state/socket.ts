@@ -8,6 +8,7 @@ import { store, watchStatus } from './store'
 
 /** A burst of `changed` events causes one round of reads. */
 const COALESCE_MS = 120
+const TURNED_AWAY_RETRY_MS = 10_000
 
 export type AppSocket = Socket<ServerEvents, ClientEvents>
 
@@ -40,6 +41,14 @@ export function keepConnected(socket: AppSocket): () => void {
   socket.on('disconnect', (reason) => {
     if (reason !== 'io client disconnect') void probeServer()
   })
+  // Socket.IO retries a lost connection by itself, but not one that the server turned away.
+  let retry: ReturnType<typeof setTimeout> | undefined
+  socket.on('connect_error', () => {
+    if (socket.active) return
+    askWhy()
+    clearTimeout(retry)
+    retry = setTimeout(() => socket.connect(), TURNED_AWAY_RETRY_MS)
+  })
   socket.connect()
   const stopWatching = watchStatus(
     (status) => status.inForeground && status.online,
@@ -49,6 +58,7 @@ export function keepConnected(socket: AppSocket): () => void {
   return () => {
     stopWatching()
     clearTimeout(pending)
+    clearTimeout(retry)
     socket.off().disconnect()
   }
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Card, Text } from '../../components'
 import { rankName, t } from '../../i18n'
 import { makeStyles, useTheme } from '../../theme'
+import { BadgeSlots } from '../inventory/BadgeSlots'
 
 interface HeroProps {
   player: { id: string; handle: string; rankIndex: number }
@@ -11,7 +12,7 @@ interface HeroProps {
 }
 
 /** Who a player is: handle, rank and chosen badges. */
-export function Hero({ player: { handle, rankIndex }, children }: HeroProps): ReactElement {
+export function Hero({ player: { id, handle, rankIndex }, children }: HeroProps): ReactElement {
   const styles = useStyles()
   const { art } = useTheme()
   return (
@@ -30,6 +31,7 @@ export function Hero({ player: { handle, rankIndex }, children }: HeroProps): Re
         </View>
       </View>
       {children}
+      <BadgeSlots userId={id} />
     </Card>
   )
 }
