@@ -126,6 +126,7 @@ export const inventory = {
   coupon: {
     where: '{{shop}} · any branch or online',
     qr: 'QR code of coupon {{code}}',
+    details: 'About this coupon',
     copy: 'Copy the code',
     copied: 'Code copied',
     noExpiry: 'Never expires',

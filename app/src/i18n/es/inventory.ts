@@ -131,6 +131,7 @@ export const inventory: Translation<typeof english> = {
   coupon: {
     where: '{{shop}} · en cualquier sucursal o en línea',
     qr: 'Código QR del cupón {{code}}',
+    details: 'Sobre este cupón',
     copy: 'Copiar el código',
     copied: 'Código copiado',
     noExpiry: 'No caduca',

@@ -4,11 +4,12 @@ import { formatDate, t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { useRead } from '../../state'
 import { albumProgress } from './captions'
+import { useStampBook } from './reads'
 import { StampBookRow } from './StampBookRow'
 
 /** A shop's stamp cards and album, with how far the player is, for the shop's page. */
 export function MerchantCards({ merchantId }: { merchantId: string }): ReactElement {
-  const read = useRead('GET /merchants/:id/stamp-book', { id: merchantId })
+  const read = useStampBook(merchantId)
   const album = useRead('GET /album', { merchantId, limit: 1 }).data
   return (
     <>

@@ -8,6 +8,7 @@ import { Confetti, PopIn, Rays } from '../../components/motion'
 import { haptic } from '../../device/haptics'
 import { itemName, t } from '../../i18n'
 import { makeStyles } from '../../theme'
+import { ProgressNotes } from '../quests/ProgressNotes'
 import { openItem } from './open-item'
 
 /** A new item, come in with some ceremony. */
@@ -39,7 +40,11 @@ interface RewardDialogProps {
   onClose: () => void
 }
 
-export function RewardDialog({ title, reward: { item }, onClose }: RewardDialogProps): ReactElement {
+export function RewardDialog({
+  title,
+  reward: { item, progress },
+  onClose,
+}: RewardDialogProps): ReactElement {
   useEffect(() => haptic('success'), [])
 
   function open(): void {
@@ -62,6 +67,7 @@ export function RewardDialog({ title, reward: { item }, onClose }: RewardDialogP
       }
     >
       <Spotlight item={item} caption={t('inventory.reward.added')} />
+      <ProgressNotes notes={progress} />
     </Dialog>
   )
 }

@@ -14,7 +14,7 @@ interface StampBookRowProps {
   onPress: PressHandler
 }
 
-function progressText(stamps: number, card: Card | undefined): string {
+export function progressText(stamps: number, card: Card | undefined): string {
   if (!card) return t('inventory.card.stamps', { count: stamps })
   const reward = itemName(card.reward)
   const required = card.stampsRequired

@@ -23,8 +23,8 @@ export function serialText({
 }: {
   serial: number | null
   supply: number | null
-}): string | undefined {
-  return serial !== null && supply !== null ? t('inventory.serial', { serial, supply }) : undefined
+}): string | null {
+  return serial !== null && supply !== null ? t('inventory.serial', { serial, supply }) : null
 }
 
 export function expiryText(expiresAt: string, now: Date): string {
@@ -39,7 +39,7 @@ export function issuerName(item: { merchantName: string | null }): string {
 export function stackCaption(stack: Stack, now: Date): string {
   if (stack.state === 'listed') return t('inventory.listed')
   if (stack.expiresAt && expiresSoon(stack, now)) return expiryText(stack.expiresAt, now)
-  return (stack.type === 'collectible' ? serialText(stack) : undefined) ?? issuerName(stack)
+  return (stack.type === 'collectible' ? serialText(stack) : null) ?? issuerName(stack)
 }
 
 /** One reason can mean two things: a gacha both gives prizes and takes stamps. */
