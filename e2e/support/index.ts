@@ -7,7 +7,7 @@ import type { StandInOptions } from '../../server/src/stand-in/start'
 import { useWorld } from '../../server/test/support/world'
 import { openPhone, type Holder, type PhoneOptions } from './phone'
 
-export const WEB_DIR = fileURLToPath(new URL('../../app/dist', import.meta.url))
+const WEB_DIR = fileURLToPath(new URL('../../app/dist', import.meta.url))
 const SCREENSHOTS_DIR = fileURLToPath(new URL('../../screenshots', import.meta.url))
 
 function launch(camera: string | undefined): Promise<Browser> {

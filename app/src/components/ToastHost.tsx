@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { AboveKeyboard } from '../device/keyboard'
 import { useToast } from '../state/toasts'
-import { makeStyles } from '../theme'
+import { makeStyles, TAB_BAR } from '../theme'
 import { Icon } from './Icon'
+import { useBottomGap } from './insets'
 import { Text } from './Text'
 import { createTopmost } from './topmost'
 
@@ -14,18 +15,19 @@ const useIsTopmost = createTopmost()
 /** Taps pass through a toast, so it never stands between the player and a button. */
 export function ToastHost(): ReactElement {
   const styles = useStyles()
-  const { top } = useSafeAreaInsets()
+  // Clear of the tab bar, and of the main button that other screens have in its place.
+  const bottom = useBottomGap() + TAB_BAR.height
   const toast = useToast()
   const isTopmost = useIsTopmost()
   return (
-    <View role="status" style={[styles.host, { top }]}>
+    <View role="status" style={[styles.host, { bottom }]}>
       {toast && isTopmost && (
-        <View style={[styles.toast, toast.kind === 'error' && styles.error]}>
+        <AboveKeyboard style={[styles.toast, toast.kind === 'error' && styles.error]}>
           <Icon name={ICONS[toast.kind]} tone={toast.kind === 'error' ? 'error' : 'accent'} />
           <Text variant="strong" style={styles.message}>
             {toast.message}
           </Text>
-        </View>
+        </AboveKeyboard>
       )}
     </View>
   )
@@ -36,19 +38,17 @@ const useStyles = makeStyles(({ color, radius, size, space }) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    alignItems: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.xl,
     pointerEvents: 'none',
   },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    width: '100%',
-    maxWidth: size.column - space.xl,
-    minHeight: 54,
-    // Clear of the header, whose back button and balance stay in view.
-    marginTop: space.lg + size.touch + space.sm,
+    alignSelf: 'center',
+    maxWidth: '100%',
+    minHeight: size.touch,
+    marginBottom: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.card,
@@ -57,5 +57,5 @@ const useStyles = makeStyles(({ color, radius, size, space }) => ({
     backgroundColor: color.tile,
   },
   error: { borderColor: color.error },
-  message: { flex: 1 },
+  message: { flexShrink: 1, maxWidth: size.column * 0.75 },
 }))

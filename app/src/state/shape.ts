@@ -1,7 +1,7 @@
 /** What saved data must look like. `[shape]` is a list; an object names only the fields to check. */
 export type Shape = 'string' | 'number' | 'boolean' | readonly [Shape] | { readonly [field: string]: Shape }
 
-export function hasShape(value: unknown, shape: Shape): boolean {
+function hasShape(value: unknown, shape: Shape): boolean {
   if (typeof shape === 'string') return typeof value === shape
   if (Array.isArray(shape)) return Array.isArray(value) && value.every((item) => hasShape(item, shape[0]))
   if (typeof value !== 'object' || value === null) return false

@@ -59,7 +59,7 @@ export function keepConnected(socket: AppSocket): () => void {
     stopWatching()
     clearTimeout(pending)
     clearTimeout(retry)
-    socket.off().disconnect()
+    socket.removeAllListeners().disconnect()
   }
 }
 

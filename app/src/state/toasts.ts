@@ -27,7 +27,7 @@ export function dismissToast(): void {
   show(null)
 }
 
-/** A short message at the top of the screen. A new one replaces the last. */
+/** A short message over the screen. A new one replaces the last. */
 export function toast(message: string, kind: Toast['kind'] = 'success'): void {
   show({ message, kind })
   timer = setTimeout(dismissToast, SHOWN_FOR_MS)
