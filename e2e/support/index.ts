@@ -3,11 +3,11 @@ import { AxeBuilder } from '@axe-core/playwright'
 import { chromium, type Browser, type Locator, type Page } from 'playwright-core'
 import { afterAll, afterEach, expect } from 'vitest'
 import { findChromium } from '../../scripts/chromium'
+import { WEB_DIR } from '../../server/src/paths'
 import type { StandInOptions } from '../../server/src/stand-in/start'
 import { useWorld } from '../../server/test/support/world'
 import { openPhone, type Holder, type PhoneOptions } from './phone'
 
-const WEB_DIR = fileURLToPath(new URL('../../app/dist', import.meta.url))
 const SCREENSHOTS_DIR = fileURLToPath(new URL('../../screenshots', import.meta.url))
 
 function launch(camera: string | undefined): Promise<Browser> {
