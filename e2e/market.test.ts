@@ -109,7 +109,8 @@ test('browsing filters, locks a tier, shows odds, and leads a short balance to t
 test('Sell shows a listed item with Cancel, which frees it', async () => {
   const seller = await world.player()
   const { itemInstanceId } = await list(seller, 'double-xp', 30, 'silver')
-  const page = await open(seller, { path: `sell/${itemInstanceId}` })
+  const page = await open(seller, { path: `items/${itemInstanceId}` })
+  await tap(page, /listing/)
   await see(page, '29 silver')
   await shot(page, 'market-on-sale')
   await tap(page, 'Cancel listing')

@@ -23,22 +23,25 @@ function OpenStore(props: StoreFrontProps & { setUp: boolean; isStandIn: boolean
   const { setUp, isStandIn, otherwise, children } = props
   const { id: userId } = useMe()
   const billing = useMemo(() => billingFor(userId, isStandIn), [userId, isStandIn])
-  // Moves on with every write and reconnection, which are the moments when either list can have changed.
+  // Moves on whenever reads go stale, as they do when a receipt is settled.
   const epoch = useStatus((status) => status.epoch)
   const [products, setProducts] = useState<StoreProduct[] | 'failed'>()
   const [unconfirmed, setUnconfirmed] = useState(0)
   const [tries, setTries] = useState(0)
+  const [running, setRunning] = useState(0)
 
   useEffect(() => {
     billing.listProducts().then(setProducts, () => setProducts('failed'))
   }, [billing, tries])
   useEffect(() => {
-    void unconfirmedReceipts(userId).then((receipts) => setUnconfirmed(receipts.length))
-  }, [userId, epoch, tries])
+    // A receipt on its first way to the server is no news, and a note would move the buttons under the thumb.
+    if (running === 0) void unconfirmedReceipts(userId).then((receipts) => setUnconfirmed(receipts.length))
+  }, [userId, epoch, running])
 
   async function inStore(work: Promise<void>): Promise<void> {
+    setRunning((count) => count + 1)
     await work.catch(() => toast(t('billing.storeFailed'), 'error'))
-    setTries((count) => count + 1)
+    setRunning((count) => count - 1)
   }
 
   if (products === undefined) return <Spinner />

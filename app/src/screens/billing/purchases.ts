@@ -2,7 +2,7 @@ import type { Purchase } from '@stamp/core/contract/billing'
 import { PRODUCTS, type ProductId } from '@stamp/core/rules/products'
 import { localBilling, type Billing, type Receipt } from '../../device/billing'
 import { t } from '../../i18n'
-import { act, failure, toast, type FailureCode, type Outcome } from '../../state'
+import { act, failure, refreshReads, toast, type FailureCode, type Outcome } from '../../state'
 import { currentStatus } from '../../state/store'
 import { receiptShelf } from './receipt-shelf'
 
@@ -41,7 +41,11 @@ async function verify(userId: string, receipt: Receipt): Promise<Outcome<Purchas
   if (session?.kind !== 'user' || session.userId !== userId) return failure('signed-out')
   const outcome = await act('POST /purchases/verify', receipt, { quiet: true })
   const isSettled = outcome.ok ? outcome.data.state !== 'pending' : FINAL_REFUSALS.includes(outcome.code)
-  if (isSettled) await shelf.remove(receipt)
+  if (isSettled) {
+    await shelf.remove(receipt)
+    // The store screen counts the shelf again.
+    refreshReads()
+  }
   return outcome
 }
 

@@ -6,11 +6,12 @@ import { ItemArt, RarityTag } from '../../components/art'
 import { Confetti, PopIn, Rays } from '../../components/motion'
 import { formatDate, itemName, t } from '../../i18n'
 import { makeStyles } from '../../theme'
+import { serialText } from '../inventory/captions'
 
 /** What tells one unit from the next: its serial, its shop and its expiry. */
 export function unitFacts({ serial, supply, merchantName, expiresAt }: ReceivedItem): string[] {
   return [
-    serial !== null && supply !== null ? t('draws.serial', { serial, supply }) : null,
+    serialText({ serial, supply }),
     merchantName,
     expiresAt && t('market.expires', { date: formatDate(expiresAt) }),
   ].filter((fact) => fact !== null)
