@@ -4,7 +4,7 @@ import type { RefusalTexts, Translation } from '../types'
 
 export const inventory: Translation<typeof english> = {
   myCode: 'Mostrar mi código',
-  search: 'Buscar objetos y tiendas',
+  search: 'Buscar objeto o tienda',
   type: 'Tipo',
   empty: 'Aún no tienes objetos',
   emptyHint:
@@ -98,8 +98,8 @@ export const inventory: Translation<typeof english> = {
     section: 'Tarjetas de sellos',
     choose: 'Tarjeta',
     progress: '{{stamps}} de {{required}} sellos',
-    toGo_one: '{{stamps}} de {{required}} · uno más para {{reward}}',
-    toGo_other: '{{stamps}} de {{required}} · {{count}} más para {{reward}}',
+    toGo_one: '{{stamps}} de {{required}} · uno más para «{{reward}}»',
+    toGo_other: '{{stamps}} de {{required}} · {{count}} más para «{{reward}}»',
     ready: 'Lista para canjear: {{reward}}',
     stamps_one: '{{count}} sello',
     stamps_other: '{{count}} sellos',

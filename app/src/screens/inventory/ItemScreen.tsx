@@ -35,9 +35,17 @@ function Hero({ item }: { item: KnownItem }): ReactElement {
   )
 }
 
-function ActivePowerUps(): ReactElement | null {
-  const overview = useRead('GET /inventory/overview').data
-  return overview ? <PowerUpPills powerUps={overview.powerUps} /> : null
+/** What is already active of this item's own effect. */
+function AlreadyActive({ item: { effect, merchantId } }: { item: KnownItem }): ReactElement | null {
+  const active = useRead('GET /inventory/overview').data?.powerUps
+  if (!active) return null
+  const powerUps = {
+    freezes: effect === 'streak-freeze' ? active.freezes : 0,
+    doubleXp: effect === 'double-xp' && active.doubleXp,
+    extraCheckIn: effect === 'extra-check-in' && active.extraCheckIn,
+    doubleStampsAt: active.doubleStampsAt.filter(({ id }) => effect === 'double-stamps' && id === merchantId),
+  }
+  return <PowerUpPills powerUps={powerUps} />
 }
 
 /** Numbered copies differ, so the player can pick the one to part with. */
@@ -66,7 +74,7 @@ function Details({ item }: { item: KnownItem }): ReactElement {
       <Hero item={item} />
       {effect && merchantId !== null && <Row icon="zap" title={t(`inventory.powerUp.effect.${effect}`)} />}
       <ItemTexts item={item} />
-      {effect && <ActivePowerUps />}
+      {effect && <AlreadyActive item={item} />}
       <ExpiryRow item={item} />
       <SharingNote item={item} />
       <OtherCopies item={item} />

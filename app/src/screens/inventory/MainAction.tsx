@@ -66,7 +66,9 @@ export function MainAction({ item }: { item: KnownItem }): ReactElement | null {
     case 'badge':
       return <ProfileButton item={item} />
     case 'coupon':
-      return <Button label={t('inventory.item.showCoupon')} onPress={() => go.to('Coupon', { itemId })} />
+      return (
+        <Button label={t('inventory.item.showCoupon')} onPress={() => go.replace('Coupon', { itemId })} />
+      )
     case 'collectible':
       return (
         <Button

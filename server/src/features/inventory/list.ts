@@ -39,9 +39,10 @@ function matching(search: string, platformKeys: string[]): Sql {
       ' AND ',
     )
   const renamed = sql`SELECT template_id FROM renamed_templates`
+  const translated = sql`OR s.template_id = ANY(ARRAY(SELECT id FROM templates WHERE platform_key = ANY(${platformKeys}::text[])))`
   return sql`CASE WHEN s.template_id = ANY(ARRAY(${renamed})) THEN ${hasWords(sql`search_text_of(s.template_id)`)}
     ELSE ${hasWords(sql`s.search_text`)} END
-    OR s.merchant_id IS NULL AND s.template_id IN (SELECT id FROM templates WHERE platform_key = ANY(${platformKeys}::text[]))`
+    ${platformKeys.length > 0 ? translated : NO_SQL}`
 }
 
 function filtersOf(input: ParsedInputOf<'GET /inventory'>, now: Date): Sql {
