@@ -1,5 +1,4 @@
 import { once } from 'node:events'
-import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import { createAdapter } from '@socket.io/postgres-adapter'
 import type { Route } from '@stamp/core/contract/route'
@@ -8,6 +7,7 @@ import { Server } from 'socket.io'
 import { startHousekeeping } from './housekeeping'
 import { createApp } from './http/app'
 import type { Services } from './http/feature'
+import { httpServerFor } from './http/server'
 import { Realtime, type SocketServer } from './realtime/rooms'
 import { acceptSockets } from './realtime/sockets'
 import { listenHost } from './settings'
@@ -39,7 +39,7 @@ export async function serve({ routes, webDir, ...parts }: ServeOptions): Promise
   if (db.pool)
     io.adapter(createAdapter(db.pool, { errorHandler: (err) => log.warn({ err }, 'socket relay') }))
   const services: Services = { ...parts, realtime: new Realtime(io) }
-  const http = createServer(createApp(services, routes, webDir))
+  const http = httpServerFor(createApp(services, routes, webDir))
   io.attach(http)
   acceptSockets(services)
   const stopHousekeeping = startHousekeeping(services)

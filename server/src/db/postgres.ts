@@ -1,6 +1,7 @@
 import pg from 'pg'
+import { runBatch } from './batch'
 import { readerOver, Transaction, type ArrayResult, type Connection, type Database } from './database'
-import { PARSERS } from './parsers'
+import { isOutage } from './errors'
 import type { Statement } from './sql'
 
 const POOL_SIZE = 20
@@ -8,66 +9,77 @@ const CONNECT_TIMEOUT_MS = 10_000
 /** Frees the locks of a server that vanished in the middle of a transaction. */
 const IDLE_IN_TRANSACTION_MS = 30_000
 
-const statementNames = new Map<string, string>()
+const nextTick = (): Promise<void> => new Promise((resolve) => process.nextTick(resolve))
 
-function prepared({ text, values }: Statement): pg.QueryArrayConfig {
-  let name = statementNames.get(text)
-  if (name === undefined) {
-    name = `s${statementNames.size}`
-    statementNames.set(text, name)
+/** Statements that start in the same tick, or while others are under way, share one round trip. */
+function batching(client: pg.PoolClient): Connection {
+  let last: Promise<unknown> = Promise.resolve()
+  let open: { statements: Statement[]; results: Promise<ArrayResult[]> } | undefined
+
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = last.then(nextTick, nextTick).then(work)
+    last = result
+    return result
   }
-  return { name, text, values, rowMode: 'array' }
+
+  return {
+    run(statement) {
+      if (!open) {
+        const statements: Statement[] = []
+        const results = inTurn(() => {
+          if (open?.statements === statements) open = undefined
+          return runBatch(client, statements)
+        })
+        open = { statements, results }
+      }
+      const index = open.statements.push(statement) - 1
+      return open.results.then((results) => results[index] as ArrayResult)
+    },
+    script(text) {
+      open = undefined
+      return inTurn(async () => [await client.query<Record<string, unknown>>(text)].flat().at(-1)?.rows ?? [])
+    },
+  }
 }
 
-/** Statements started in the same tick leave in one packet and share one round trip. */
-function pipelined(client: pg.PoolClient): Connection {
-  const { stream } = client.connection
-  return {
-    run(statement): Promise<ArrayResult> {
-      if (!stream.writableCorked) {
-        stream.cork()
-        process.nextTick(() => stream.uncork())
-      }
-      return client.query(prepared(statement))
-    },
-    async script(text): Promise<unknown[]> {
-      const results = [await client.query<Record<string, unknown>>(text)].flat()
-      return results.at(-1)?.rows ?? []
-    },
+async function withClient<Result>(
+  pool: pg.Pool,
+  work: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect()
+  try {
+    const result = await work(client)
+    client.release()
+    return result
+  } catch (error) {
+    client.release(isOutage(error))
+    throw error
   }
 }
 
 async function inTransaction<Result>(
-  pool: pg.Pool,
+  connection: Connection,
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const client = await pool.connect()
-  const connection = pipelined(client)
   const control = (text: string): Promise<unknown> => connection.run({ text, values: [] })
   const tx = new Transaction(connection)
-  let broken = false
   try {
     const [, result] = await Promise.all([control('BEGIN'), work(tx)])
-    // When a write fails, PostgreSQL turns the COMMIT behind it into a rollback.
     await Promise.all([tx.sendWrites(), control('COMMIT')])
     return result
   } catch (error) {
     tx.end()
-    await control('ROLLBACK').catch(() => (broken = true))
+    // As a script, so that it cannot be skipped behind a failing statement of the same batch.
+    await connection.script('ROLLBACK')
     throw error
   } finally {
     tx.end()
-    client.release(broken)
   }
 }
 
 export function openPostgres(connectionString: string, onError: (error: Error) => void): Database {
-  const types = new pg.TypeOverrides()
-  for (const [type, parser] of Object.entries(PARSERS)) types.setTypeParser(Number(type), parser)
   const pool = new pg.Pool({
     connectionString,
-    types,
-    pipeline: true,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_MS,
@@ -78,9 +90,11 @@ export function openPostgres(connectionString: string, onError: (error: Error) =
   pool.on('connect', (client) => client.on('error', onError))
 
   return {
-    ...readerOver((statement) => pool.query(prepared(statement))),
+    ...readerOver((statement) =>
+      withClient(pool, async (client) => (await runBatch(client, [statement]))[0] as ArrayResult),
+    ),
     pool,
-    transaction: (work) => inTransaction(pool, work),
+    transaction: (work) => withClient(pool, (client) => inTransaction(batching(client), work)),
     async raw({ text, values }) {
       const { rows, rowCount } = await pool.query(text, values)
       return { rows, rowCount: rowCount ?? 0 }

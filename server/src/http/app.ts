@@ -58,7 +58,11 @@ export function createApp(services: Services, routes: Record<string, Route>, web
   )
   // Any origin is safe: a request carries a bearer token or nothing, never a cookie.
   app.use(cors({ maxAge: 3600, exposedHeaders: ['Date', 'Retry-After'] }))
-  app.use(compression())
+  // What a write answers is too small to be worth compressing.
+  const compress = compression()
+  app.use((request, response, next) =>
+    request.method === 'GET' ? compress(request, response, next) : next(),
+  )
 
   mountRoutes(app, services, routes)
   for (const feature of features) feature.mount?.(app, services)

@@ -26,7 +26,6 @@ export class Realtime {
 
   signOut(room: string): void {
     this.io.to(room).emit('signed-out')
-    this.io.in(room).disconnectSockets()
   }
 
   broadcast(): void {

@@ -34,6 +34,10 @@ export function acceptSockets(services: Services): void {
     const caller = callers.get(socket)
     if (!caller) return
     void socket.join(roomsOf(caller))
+    // The socket's own server ends it: a second message from another server could overtake the first.
+    socket.onAnyOutgoing((event) => {
+      if (event === 'signed-out') process.nextTick(() => socket.disconnect())
+    })
     if (caller.kind !== 'user') return
     for (const feature of features) feature.onSocket?.(socket, caller, services)
   })
