@@ -370,6 +370,20 @@ describe('offers', () => {
   })
 })
 
+test('a blocked shop’s cards and album are hidden, but what the player holds of it still pays', async () => {
+  const [shop, holder, stranger] = await Promise.all([shopWithCard(world, 1), world.player(), world.player()])
+  await world.give(holder, shop.stamp)
+  const statuses = []
+  for (const player of [holder, stranger]) {
+    await block(world, player, shop.merchantId)
+    statuses.push((await player.send('GET /merchants/:id/stamp-book', { id: shop.merchantId })).status)
+    statuses.push((await player.send('GET /album', { merchantId: shop.merchantId })).status)
+  }
+  expect(statuses).toEqual([200, 200, 404, 404])
+  await holder.call('POST /stamp-cards/:id/redeem', { id: shop.cardId })
+  expect(await stacksOf(holder)).toEqual(['Free flat white ×1'])
+})
+
 test('deleting an account voids its coupons, listed or not', async () => {
   const [shop, player] = await Promise.all([shopWithCard(world), world.player()])
   const [kept, listed] = await world.give(player, shop.reward, 2)

@@ -7,7 +7,7 @@ import { sql } from '../../db/sql'
 import { ITEM_SUMMARY_COLUMNS } from '../../economy/templates'
 import type { Handler } from '../../http/feature'
 import { refuse } from '../../refusal'
-import { SHOP_COLUMNS, unitCount, unitsOfStack } from './stacks'
+import { SHOP_COLUMNS, shopKnownTo, unitCount, unitsOfStack } from './stacks'
 
 export const showAlbum: Handler<'GET /album'> = async ({ db, caller, input, now }) => {
   const { merchantId, limit } = input
@@ -19,7 +19,9 @@ export const showAlbum: Handler<'GET /album'> = async ({ db, caller, input, now 
   const count = sql`(SELECT coalesce(sum(${unitCount(now)}), 0) FROM stacks s WHERE ${held})`
   const [shop, totals, entries] = await Promise.all([
     merchantId
-      ? db.row<ShopSummary>(sql`SELECT ${SHOP_COLUMNS} FROM merchants m WHERE m.id = ${merchantId}`)
+      ? db.row<ShopSummary>(
+          sql`SELECT ${SHOP_COLUMNS} FROM merchants m WHERE m.id = ${merchantId} AND ${shopKnownTo(caller.userId)}`,
+        )
       : null,
     db.row<{ found: number; total: number }>(
       sql`SELECT count(*) FILTER (WHERE ${count} > 0) AS found, count(*) AS total FROM templates t WHERE ${inAlbum}`,

@@ -1,6 +1,7 @@
 // SQL over a row of `stacks` aliased `s`.
 import { ITEM_TYPES, type ItemType } from '@stamp/core/rules/items'
 import { sql, type Sql } from '../../db/sql'
+import { merchantVisibleTo } from '../../db/visibility'
 
 export const shelfOf = (type: ItemType): number => ITEM_TYPES.indexOf(type) + 1
 
@@ -23,6 +24,12 @@ export function unitCount(now: Date): Sql {
 export function hasUnitExpiring(now: Date, by: Date): Sql {
   return sql`(s.by_expiry <= ${by.getTime()} AND (s.by_expiry > ${now.getTime()}
     OR EXISTS (SELECT FROM items i WHERE ${IN_STACK} AND ${EXPIRY} > ${now} AND ${EXPIRY} <= ${by})))`
+}
+
+/** True for `merchants m` unless it is hidden from the player. A block or a closure never hides what they hold. */
+export function shopKnownTo(userId: string): Sql {
+  return sql`(EXISTS (SELECT FROM stacks s WHERE s.owner_id = ${userId} AND s.merchant_id = m.id)
+    OR ${merchantVisibleTo(userId)})`
 }
 
 /** The columns of a `ShopSummary`, from `merchants m`. */

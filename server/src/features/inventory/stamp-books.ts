@@ -12,7 +12,7 @@ import { spendStamps } from '../../economy/stamps'
 import { activityItemOf, ITEM_SUMMARY_COLUMNS, lockTemplate } from '../../economy/templates'
 import type { Handler } from '../../http/feature'
 import { refuse } from '../../refusal'
-import { shelfOf, SHOP_COLUMNS, unitCount } from './stacks'
+import { shelfOf, SHOP_COLUMNS, shopKnownTo, unitCount } from './stacks'
 
 /** Room for every running card, and as many retired ones. */
 const CARDS_PER_SHOP = 2 * STAMP_CARD.maxRunning
@@ -41,7 +41,7 @@ export async function readStampBooks(
     db.rows<ShopSummary & { stamps: number }>(sql`
       SELECT ${SHOP_COLUMNS}, (SELECT coalesce(sum(${unitCount(now)}), 0) FROM stacks s
         WHERE s.owner_id = ${userId} AND s.merchant_id = m.id AND s.shelf = ${shelfOf('stamp')} AND s.state = 'owned') AS stamps
-      FROM merchants m WHERE m.id = ANY(${merchantIds}::uuid[])`),
+      FROM merchants m WHERE m.id = ANY(${merchantIds}::uuid[]) AND ${shopKnownTo(userId)}`),
     db.rows<CardRow>(sql`
       SELECT card.* FROM merchants m, LATERAL (
         SELECT c.id, c.stamps_required, c.retired_at, ${ITEM_SUMMARY_COLUMNS}
