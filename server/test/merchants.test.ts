@@ -93,6 +93,15 @@ describe('a branch', () => {
     expect(branches).toMatchObject([{ ...TOKYO, timeZone: 'Asia/Tokyo', name: 'Quay Street' }])
   })
 
+  test('is offered the zones on both sides of a border, with their clocks', async () => {
+    const { owner, merchantId: id, branchId } = await world.shop({ place: { lat: 38.88, lng: -7.3 } })
+    const { items } = await owner.call('GET /merchants/:id/branches/:branchId/time-zones', { id, branchId })
+    expect(items.slice(0, 2)).toEqual([
+      { timeZone: 'Europe/Lisbon', wallClock: '2027-03-10T12:00:00' },
+      { timeZone: 'Europe/Madrid', wallClock: '2027-03-10T13:00:00' },
+    ])
+  })
+
   test.each([
     { lat: 91 },
     { lng: -181 },

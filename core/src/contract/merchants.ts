@@ -2,7 +2,19 @@ import { z } from 'zod'
 import { LIMITS } from '../rules/limits'
 import { CATEGORIES } from '../rules/merchants'
 import { PLAN_TIERS } from '../rules/plans'
-import { byId, description, id, instant, latitude, longitude, name, nothing, text, timeZone } from './fields'
+import {
+  byId,
+  description,
+  id,
+  instant,
+  latitude,
+  listOf,
+  longitude,
+  name,
+  nothing,
+  text,
+  timeZone,
+} from './fields'
 import { picturePath } from './minting'
 import type { RouteTable } from './route'
 
@@ -95,5 +107,11 @@ export const merchantsRoutes = {
     access: 'owner',
     input: z.object({ id, branchId: id }),
     output: nothing,
+  },
+  'GET /merchants/:id/branches/:branchId/time-zones': {
+    summary: "A branch's time zone and those around it, each with its present time, for correcting it.",
+    access: 'owner',
+    input: z.object({ id, branchId: id }),
+    output: listOf(z.object({ timeZone: z.string(), wallClock: z.string() })),
   },
 } satisfies RouteTable

@@ -1,5 +1,5 @@
 import { DAY_MS } from './dates'
-import { ITEM_TYPES } from './items'
+import type { ItemType } from './items'
 
 export const AIRDROP = {
   /** How long an airdrop can be claimed, and how long a partner has to answer. */
@@ -9,10 +9,11 @@ export const AIRDROP = {
 } as const
 
 /** Stamps stand for purchases, so only the till gives them. */
-export const AIRDROP_TYPES = ITEM_TYPES.filter((type) => type !== 'stamp')
+export function canAirdrop({ type }: { type: ItemType }): boolean {
+  return type !== 'stamp'
+}
 
 export const AUDIENCES = ['all', 'cross-promo'] as const
-export type Audience = (typeof AUDIENCES)[number]
 
 /** Which of a partner's visitors a shared item is for. */
 export const PARTNER_VISITORS = ['recent', 'ever'] as const

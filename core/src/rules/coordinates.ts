@@ -1,4 +1,4 @@
-import type { Point } from './distance'
+import { EARTH_RADIUS_M, type Point } from './distance'
 
 export type CoordinatesProblem = 'unreadable' | 'ambiguous' | 'out-of-range' | 'link-without-point'
 type Reading = Point | CoordinatesProblem
@@ -103,4 +103,15 @@ export function parseCoordinates(typed: string): Reading {
 /** Six decimals are about a tenth of a metre. */
 export function formatCoordinates({ lat, lng }: Point): string {
   return `${lat.toFixed(6)}, ${lng.toFixed(6)}`
+}
+
+const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180
+
+/** The point so many metres to the north and east, as on a flat map. */
+export function movedBy({ lat, lng }: Point, northM: number, eastM: number): Point {
+  const eastward = eastM / (METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180))
+  return {
+    lat: Math.max(-90, Math.min(90, lat + northM / METRES_PER_DEGREE)),
+    lng: ((lng + (eastward % 360) + 540) % 360) - 180,
+  }
 }

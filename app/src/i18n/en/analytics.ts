@@ -1,1 +1,19 @@
-export const analytics = {} as const
+export const analytics = {
+  title: 'Analytics',
+  metric: { checkIns: 'Check-ins', redemptions: 'Redemptions', visitors: 'Unique visitors' },
+  period: 'Period',
+  branch: 'Branch',
+  allBranches: 'All branches',
+  view: 'View',
+  charts: 'Charts',
+  table: 'Day by day',
+  total: '{{count}} in all',
+  peak: 'Up to {{count}} a day',
+  chart: '{{metric}} by day, from {{from}} to {{to}}. The most was {{peak}}, on {{peakDay}}.',
+  emptyChart: '{{metric}} by day, from {{from}} to {{to}}. None yet.',
+  dayFigures: 'Check-ins {{checkIns}} · Redemptions {{redemptions}} · Visitors {{visitors}}',
+  history: 'Your plan shows the last {{count}} days. Older days are kept, and a larger plan shows them.',
+  quiet: 'Nothing in these days yet. Check-ins and confirmed coupons appear here as they happen.',
+  outstanding: 'Still with customers',
+  outstandingHint: 'Unused and unexpired, across all branches.',
+} as const

@@ -1,7 +1,10 @@
 import type { Area, NoParams } from '../../navigation/area'
+import { AnalyticsScreen } from './AnalyticsScreen'
 
-export type AnalyticsScreens = NoParams
+export interface AnalyticsScreens {
+  Analytics: NoParams
+}
 
 export const analyticsArea: Area<AnalyticsScreens> = {
-  screens: {},
+  screens: { Analytics: { screen: () => AnalyticsScreen, path: 'shop/analytics' } },
 }

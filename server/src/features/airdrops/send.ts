@@ -1,4 +1,4 @@
-import { AIRDROP_TYPES, airdropEnd } from '@stamp/core/rules/airdrops'
+import { airdropEnd, canAirdrop } from '@stamp/core/rules/airdrops'
 import type { LocalDate } from '@stamp/core/rules/dates'
 import { quotaPerUnit } from '@stamp/core/rules/plans'
 import { dateIn, endOfDate } from '@stamp/core/rules/zones'
@@ -27,8 +27,7 @@ interface Units {
 export async function lockUnits(tx: Command, { merchantId, templateId, quantity }: Units): Promise<Template> {
   const template = await lockTemplate(tx, templateId)
   if (template.merchantId !== merchantId) refuse('not-found')
-  if (!AIRDROP_TYPES.some((type) => type === template.type))
-    refuse('airdrop-of-stamps', { field: 'templateId' })
+  if (!canAirdrop(template)) refuse('airdrop-of-stamps', { field: 'templateId' })
   requireAvailable(template, 1, tx.now)
   const left = unitsLeft(template) ?? quantity
   if (quantity > left) refuse('airdrop-over-supply', { left, field: 'quantity' })

@@ -1,6 +1,7 @@
 import type { Feature } from '../../http/feature'
 import { addBranch, closeBranch, editBranch } from './branches'
 import { closeShop, editShop, openShop, readMerchant } from './profile'
+import { listNearbyZones } from './time-zones'
 
 export const merchants: Feature = {
   handlers: {
@@ -10,6 +11,7 @@ export const merchants: Feature = {
     'POST /merchants/:id/branches': addBranch,
     'PATCH /merchants/:id/branches/:branchId': editBranch,
     'DELETE /merchants/:id/branches/:branchId': closeBranch,
+    'GET /merchants/:id/branches/:branchId/time-zones': listNearbyZones,
   },
   onAccountDeleted: closeShop,
 }
