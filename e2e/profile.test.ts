@@ -62,7 +62,7 @@ test('settings change the theme, language and handle, and ask before losing type
   expect(await person.call('GET /me')).toMatchObject({ theme: 'light', language: 'es' })
 })
 
-test('a gift pops up, waits in the inbox, and is then no longer new', async () => {
+test('a gift pops up and waits in the inbox beside an airdrop, until both are dealt with', async () => {
   const [ann, ben] = [await world.player(), await world.player({ handle: 'juniper' })]
   await partyOf(ann, ben)
   const [id = ''] = await world.give(ben, 'double-xp')
@@ -73,9 +73,15 @@ test('a gift pops up, waits in the inbox, and is then no longer new', async () =
     .toHaveLength(1)
   await ben.call('POST /items/:id/gift', { id, toUserId: ann.id })
   await page.getByRole('status').getByText('@juniper sent you Double XP').waitFor()
+  const { owner, merchantId, mint } = await world.shop()
+  const templateId = await mint('coupon', { name: 'Free flat white' })
+  await owner.call('POST /merchants/:id/airdrops', { id: merchantId, templateId, quantity: 1 })
   await tap(page, 'Inbox, something new')
   await see(page, 'New')
+  await see(page, 'Free flat white')
   await shot(page, 'inbox')
+  await tap(page, 'Claim')
+  await seeNo(page, 'Free flat white')
   await tap(page, 'Back')
   await page.getByRole('button', { name: 'Inbox', exact: true }).waitFor()
 })

@@ -5,6 +5,7 @@ import { ItemArt } from '../../components/art'
 import { formatRelative, t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { act, useIsVisible, useNow, usePagedRead } from '../../state'
+import { OpenAirdrops } from '../airdrops/OpenAirdrops'
 import { describe } from './wording'
 
 /** Marks the notices read on the server, but keeps them marked as new for the rest of this visit. */
@@ -31,6 +32,7 @@ export function InboxScreen(): ReactElement {
         read={inbox}
         items={inbox.items}
         keyOf={(notice) => notice.id}
+        header={<OpenAirdrops />}
         empty={<EmptyState icon="bell" title={t('inbox.empty')} message={t('inbox.emptyHint')} />}
         renderItem={(notice) => (
           <Row
