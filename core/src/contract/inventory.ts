@@ -44,7 +44,6 @@ const heldItem = itemSummary.extend({
   transferable: z.boolean(),
   stampCost: z.int().nullable(),
 })
-export type HeldItem = z.infer<typeof heldItem>
 
 /** Like items in one state. The unit's own fields are those of the one to spend first. */
 const stack = heldItem.extend({

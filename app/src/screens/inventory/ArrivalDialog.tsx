@@ -38,9 +38,7 @@ export function ArrivalDialog({
 
   return (
     <Dialog
-      title={
-        book ? t('inventory.card.landed', { count }) : t('inventory.reward.from', { shop: issuerName(stack) })
-      }
+      title={book ? t('inventory.card.landed', { count }) : t('inventory.story.till')}
       onClose={onClose}
       footer={
         <>
@@ -72,7 +70,7 @@ export function ArrivalDialog({
           item={stack}
           caption={facts(
             count > 1 ? `×${formatNumber(count)}` : null,
-            stack.note ?? t('inventory.reward.added'),
+            stack.note ?? t('inventory.reward.from', { shop: issuerName(stack) }),
           )}
         />
       )}

@@ -11,6 +11,7 @@ import { makeStyles, useTheme } from '../../theme'
 const FIRST_LANDING_MS = 150
 const NEXT_LANDING_MS = 110
 const MOST_TILT_DEGREES = 12
+const LONG_NAME = 24
 
 interface StampCardFaceProps {
   shop: Pick<ShopSummary, 'name' | 'logoUrl' | 'category'>
@@ -83,10 +84,15 @@ export function StampCardFace({
     >
       <View style={styles.header}>
         <ShopLogo logoUrl={shop.logoUrl} category={shop.category} />
-        <Text variant="name" tone="onAccent" numberOfLines={2} style={styles.name}>
+        <Text
+          variant={shop.name.length > LONG_NAME ? 'strong' : 'name'}
+          tone="onAccent"
+          numberOfLines={3}
+          style={styles.name}
+        >
           {shop.name}
         </Text>
-        <Text variant="button" tone="onAccent">
+        <Text variant="button" tone="onAccent" style={styles.count}>
           {`${formatNumber(filled)} / ${formatNumber(stampsRequired)}`}
         </Text>
       </View>
@@ -102,6 +108,7 @@ const useStyles = makeStyles(({ art, radius, space }) => ({
   card: { gap: space.lg, padding: space.lg, borderRadius: radius.tray },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   name: { flex: 1 },
+  count: { flexShrink: 0 },
   places: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   place: {
     position: 'absolute',
