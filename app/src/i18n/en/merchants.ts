@@ -14,8 +14,6 @@ export const merchants = {
     gone: 'This shop is not available',
     goneHint: 'It has closed, or it is blocked.',
     toMap: 'Find shops on the map',
-    album: 'Album',
-    albumHint: 'This shop’s collectibles, held and missing',
     noBranches: 'No branch is open at the moment.',
     manage: 'Manage this shop',
     report: 'Report this shop',

@@ -18,8 +18,6 @@ export const merchants: Translation<typeof english> = {
     gone: 'Esta tienda no está disponible',
     goneHint: 'Ha cerrado o está bloqueada.',
     toMap: 'Buscar tiendas en el mapa',
-    album: 'Álbum',
-    albumHint: 'Los coleccionables de esta tienda: los que tienes y los que faltan',
     noBranches: 'Ahora no hay ninguna sucursal abierta.',
     manage: 'Gestionar esta tienda',
     report: 'Denunciar esta tienda',

@@ -38,12 +38,6 @@ function ShopPage({ shop }: { shop: Merchant }): ReactElement {
       <MerchantCards merchantId={merchantId} />
       <MerchantOffers merchantId={merchantId} />
       <MerchantQuests merchantId={merchantId} />
-      <Row
-        icon="grid"
-        title={t('merchants.page.album')}
-        subtitle={t('merchants.page.albumHint')}
-        onPress={() => go.to('Album', { merchantId })}
-      />
       <Section title={t('merchants.branches.title')}>
         {shop.branches.length === 0 ? (
           <Text tone="muted">{t('merchants.page.noBranches')}</Text>
