@@ -29,3 +29,9 @@ export async function newDatabase() {
   if (process.env.TEST_DATABASE_URL) return upgraded(openPostgres(await newPostgresUrl(), () => undefined))
   return embeddedDatabase(await (await (warm ??= startWarm())).clone())
 }
+
+/** A database with no tables at all, of the same kind. */
+export async function newBlankDatabase() {
+  if (process.env.TEST_DATABASE_URL) return openPostgres(await newPostgresUrl(), () => undefined)
+  return embeddedDatabase(await PGlite.create())
+}
