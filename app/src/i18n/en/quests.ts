@@ -88,6 +88,7 @@ export const quests = {
     checkinHint: 'A branch counts once a day.',
     addStep: 'Add a step',
     removeStep: 'Remove step {{number}}',
+    rewardItem: 'Reward item',
     rewardHint: 'A limited item is set aside for each player who accepts.',
     xp: 'XP',
     xpHint: 'From {{min}} to {{max}}.',

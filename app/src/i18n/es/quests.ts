@@ -93,6 +93,7 @@ export const quests: Translation<typeof english> = {
     checkinHint: 'Cada sucursal cuenta una vez al día.',
     addStep: 'Añadir un paso',
     removeStep: 'Quitar el paso {{number}}',
+    rewardItem: 'Objeto de recompensa',
     rewardHint: 'Si el objeto es limitado, se reserva uno para cada jugador que acepte.',
     xp: 'XP',
     xpHint: 'De {{min}} a {{max}}.',
