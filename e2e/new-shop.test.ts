@@ -28,11 +28,10 @@ test('a new shop goes from an empty account to a redeemed card in its analytics'
   await owner.locator('input[value="38.707700, -9.136500"]').waitFor()
   await tap(owner, 'Open my shop')
   await owner.waitForURL('**/shop/cards')
-  const card = { stampsRequired: 2, stampName: 'Bread stamp', newReward: { name: 'A free bun' } }
-  await baker.call('POST /merchants/:id/stamp-cards', {
-    id: (await baker.call('GET /me')).merchantId ?? '',
-    ...card,
-  })
+  for (let fewer = 0; fewer < 8; fewer += 1) await tap(owner, 'Fewer: Stamps to fill it')
+  await fill(owner, 'What a full card earns', 'A free bun')
+  await tap(owner, 'Start the card')
+  await see(owner, 'Add a card')
   await tap(owner, 'Back')
 
   await tap(owner, 'Staff devices')

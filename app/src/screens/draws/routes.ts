@@ -1,5 +1,6 @@
 import type { Area } from '../../navigation/area'
-import { Unbuilt } from '../../navigation/Unbuilt'
+import { DrawScreen } from './DrawScreen'
+import { UnseenPrizes } from './UnseenPrizes'
 
 export interface DrawsScreens {
   Draw: { itemId: string }
@@ -7,6 +8,7 @@ export interface DrawsScreens {
 
 export const drawsArea: Area<DrawsScreens> = {
   screens: {
-    Draw: { screen: () => Unbuilt, path: 'draw/:itemId' },
+    Draw: { screen: () => DrawScreen, path: 'draw/:itemId' },
   },
+  overlay: () => UnseenPrizes,
 }
