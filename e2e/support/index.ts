@@ -86,7 +86,7 @@ export function fill(page: Page, label: string, value: string): Promise<void> {
   return page.getByRole('textbox', { name: label, exact: true }).fill(value)
 }
 
-async function save(page: Page, name: string): Promise<void> {
+export async function save(page: Page, name: string): Promise<void> {
   await page.screenshot({ path: `${SCREENSHOTS_DIR}/${name}.png` })
 }
 
@@ -97,11 +97,15 @@ export async function shot(page: Page, name: string): Promise<void> {
   await save(page, name)
 }
 
-export async function expectAccessible(page: Page): Promise<void> {
+export async function axeViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, so axe needs no second page to join their results.
+    .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze()
-  expect(
-    violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`)),
-  ).toEqual([])
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`))
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  expect(await axeViolations(page)).toEqual([])
 }

@@ -17,6 +17,8 @@ export interface PhoneOptions {
   camera?: string
   /** Animations are off unless asked for. */
   motion?: boolean
+  /** The text size setting, where 1 is the usual. Only text grows, as on a phone. */
+  fontScale?: number
 }
 
 export type Holder = Person | { deviceToken: string } | null
@@ -79,6 +81,10 @@ export async function openPhone(
   })
 
   const page = await context.newPage()
+  if (options.fontScale) {
+    const devTools = await context.newCDPSession(page)
+    await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * options.fontScale } })
+  }
   await page.goto(path ? `/app/${path}` : '/')
   return page
 }

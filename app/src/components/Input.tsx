@@ -1,9 +1,11 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
+import { atChosenSize } from '../device/text-size'
 import { t } from '../i18n'
 import { makeStyles, useTheme } from '../theme'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
+import { MAX_FONT_SCALE } from './Text'
 
 export interface InputProps extends TextInputProps {
   /** Read out by screen readers. A form's fields also show it. */
@@ -35,7 +37,7 @@ export function Input({
         placeholderTextColor={theme.color.muted}
         selectionColor={theme.color.accent}
         keyboardAppearance={theme.name}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={(event) => {
           setFocused(true)
           onFocus?.(event)
@@ -44,7 +46,10 @@ export function Input({
           setFocused(false)
           onBlur?.(event)
         }}
-        style={[styles.input, rest.multiline && styles.multiline, style]}
+        style={atChosenSize(
+          [styles.input, rest.multiline && styles.multiline, style],
+          rest.maxFontSizeMultiplier ?? MAX_FONT_SCALE,
+        )}
         {...rest}
       />
       {trailing}

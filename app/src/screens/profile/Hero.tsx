@@ -19,7 +19,7 @@ export function Hero({ player: { id, handle, rankIndex }, children }: HeroProps)
     <Card style={styles.hero}>
       <View style={styles.identity}>
         <LinearGradient aria-hidden colors={[art.lime, art.limeDeep]} style={styles.avatar}>
-          <Text variant="title" tone="onAccent" allowFontScaling={false}>
+          <Text variant="title" tone="onAccent" maxFontSizeMultiplier={1}>
             {[...handle][0]?.toUpperCase()}
           </Text>
         </LinearGradient>

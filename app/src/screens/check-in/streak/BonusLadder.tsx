@@ -25,7 +25,7 @@ export function BonusLadder({ streakDays }: Standing): ReactElement {
         >
           {DAYS.map((day) => (
             <View key={day} style={styles.step}>
-              <Text variant="label" tone={day <= nextDay ? 'accent' : 'muted'} allowFontScaling={false}>
+              <Text variant="label" tone={day <= nextDay ? 'accent' : 'muted'} maxFontSizeMultiplier={1}>
                 {streakXp(day)}
               </Text>
               <View
@@ -36,7 +36,7 @@ export function BonusLadder({ streakDays }: Standing): ReactElement {
                   day <= streakDays && styles.reached,
                 ]}
               />
-              <Text variant="caption" allowFontScaling={false}>
+              <Text variant="caption" maxFontSizeMultiplier={1}>
                 {day === TOP_DAY ? `${day}+` : day}
               </Text>
             </View>

@@ -80,7 +80,7 @@ export function Calendar({ standing: { today, week } }: { standing: Standing }):
 
   const title = formatDate(first, 'month')
   return (
-    <Card style={styles.card}>
+    <Card testID="month" style={styles.card}>
       <View style={styles.row}>
         <IconButton
           plain
