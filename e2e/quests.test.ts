@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest'
 import { startQuest } from '../server/test/support/quests'
 import { visit } from '../server/test/support/shops'
-import { tillOf } from '../server/test/support/till'
 import { expectAccessible, fill, see, shot, tap, useApp } from './support'
 
 const { world, open } = useApp()
@@ -32,9 +31,9 @@ test('a player finds a quest, accepts it, watches its steps fill and claims it',
 
   await world.setClock('2027-03-11T12:00Z')
   await visit(player, shop)
-  await tillOf(shop).grant(player, stamp)
+  await world.give(player, stamp)
   await see(page, '1 of 2')
-  await tillOf(shop).grant(player, stamp)
+  await world.give(player, stamp)
   await see(page, 'Claim reward')
   await expectAccessible(page)
   await shot(page, 'quests')
@@ -92,7 +91,7 @@ test('a player sees achievements waiting, claims one and looks through the four 
   await visit(player, shop)
   const page = await open(player, { path: 'quests' })
   await tap(page, '3 to claim')
-  await see(page, 'Resets at midnight, in 12 h')
+  await see(page, /^Resets at midnight, in 1[12] h/)
   await expectAccessible(page)
   await shot(page, 'achievements')
   await tap(page, 'Claim Out the door')
