@@ -52,7 +52,7 @@ export default {
     forbid(
       'core does no I/O and knows neither side',
       { path: '^core/' },
-      { pathNot: '^core/|node_modules/(zod|date-fns|@date-fns/tz|email-validator)/' },
+      { pathNot: '^core/|node_modules/(zod|@date-fns/tz|email-validator)/' },
     ),
   ],
   options: {

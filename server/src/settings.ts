@@ -3,7 +3,7 @@ import { SetupError } from './setup-error'
 
 const LOOPBACK = '127.0.0.1'
 
-export function urlSetting(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
+function urlSetting(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
   return z.url({ protocol, error: `must be an address such as ${example}` }).optional()
 }
 

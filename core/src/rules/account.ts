@@ -11,7 +11,7 @@ export const SIGN_IN = {
   sessionIdleMs: 90 * DAY_MS,
 } as const
 
-export const HANDLE_LENGTH = { min: 3, max: 20 } as const
+const HANDLE_LENGTH = { min: 3, max: 20 } as const
 
 export const ROLES = ['player', 'merchant', 'moderator'] as const
 export type Role = (typeof ROLES)[number]

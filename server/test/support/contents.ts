@@ -7,7 +7,9 @@ export async function contentsOf(db: Reader, except: string[] = []) {
   const contents: Record<string, Record<string, unknown>[]> = {}
   for (const { name } of await dataTables(db)) {
     if (except.includes(name)) continue
-    contents[name] = await db.rows(sql`SELECT * FROM ${identifier(name)} stored ORDER BY (stored.*)::text COLLATE "C"`)
+    contents[name] = await db.rows(
+      sql`SELECT * FROM ${identifier(name)} stored ORDER BY (stored.*)::text COLLATE "C"`,
+    )
   }
   return contents
 }

@@ -17,11 +17,19 @@ import { World } from '../support/world'
 test('a backup moves everything from the embedded database to PostgreSQL and back', async () => {
   const folder = scratchFolder()
   const [first, second, third] = ['first.gz', 'second.gz', 'third.gz'].map((name) => join(folder, name))
-  const world = await new World().start({ demo: true, db: await upgraded(embeddedDatabase(await PGlite.create())) })
+  const world = await new World().start({
+    demo: true,
+    db: await upgraded(embeddedDatabase(await PGlite.create())),
+  })
   onTestFinished(() => world.server.close())
   const { owner, mint } = await world.shop({ name: 'Quote " comma, (brace} \\ ☕' })
-  const picture = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } }).png().toBuffer()
-  await mint('badge', { imageUrl: (await owner.call('POST /pictures', {}, { picture })).url, description: 'a\nNULL' })
+  const picture = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer()
+  await mint('badge', {
+    imageUrl: (await owner.call('POST /pictures', {}, { picture })).url,
+    description: 'a\nNULL',
+  })
   await owner.call('POST /stand-in/sample-player')
   await writeBackup(world.db, first)
 
@@ -60,5 +68,7 @@ test('a damaged file, a used database and a taken name are refused, and change n
   expect(await runCli(['restore', good], env)).toMatchObject({ status: 0 })
   expect(await runCli(['restore', good], env)).toMatchObject(refusal('already in use'))
   expect(await runCli(['backup', good], env)).toMatchObject(refusal('already exists'))
-  expect(await runCli(['audit'], { DATA_DIR: join(folder, 'typo') })).toMatchObject(refusal('There is no data in'))
+  expect(await runCli(['audit'], { DATA_DIR: join(folder, 'typo') })).toMatchObject(
+    refusal('There is no data in'),
+  )
 })

@@ -17,8 +17,15 @@ const STAMPS_PER_CARD = 4
 async function startQueue(server: Awaited<ReturnType<typeof startProcess>>) {
   const owner = await server.signIn('owner@example.com')
   const { id } = await owner.call('POST /merchants', { name: 'Harbour Roasters' })
-  const branch = await owner.call('POST /merchants/:id/branches', { id, name: 'Quay', address: '1', city: 'Lisbon', ...LISBON })
-  const mint = (type: string) => owner.call('POST /merchants/:id/templates', { id, type, name: type, rarity: 'common' })
+  const branch = await owner.call('POST /merchants/:id/branches', {
+    id,
+    name: 'Quay',
+    address: '1',
+    city: 'Lisbon',
+    ...LISBON,
+  })
+  const mint = (type: string) =>
+    owner.call('POST /merchants/:id/templates', { id, type, name: type, rarity: 'common' })
   const [stamp, reward] = [await mint('stamp'), await mint('coupon')]
   const card = await owner.call('POST /merchants/:id/stamp-cards', {
     id,
@@ -65,7 +72,10 @@ async function startQueue(server: Awaited<ReturnType<typeof startProcess>>) {
     tally,
     async busyAgain(answers: number) {
       const goal = tally.answered + answers
-      await Promise.race([visits, vi.waitUntil(() => tally.answered >= goal, { timeout: 100_000, interval: 3 })])
+      await Promise.race([
+        visits,
+        vi.waitUntil(() => tally.answered >= goal, { timeout: 100_000, interval: 3 }),
+      ])
     },
     async expectNothingLostOrDoubled() {
       stopping = true

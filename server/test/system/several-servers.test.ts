@@ -15,14 +15,30 @@ test('three servers on one PostgreSQL act as one, also when one is killed', asyn
   const servers = await Promise.all([startProcess(env), startProcess(env), startProcess(env)])
   const on = (index: number, person: Person) => new Api(servers[index].url, person.token)
 
-  const [owner, player] = [await servers[0].signIn('owner@example.com'), await servers[1].signIn('player@example.com')]
+  const [owner, player] = [
+    await servers[0].signIn('owner@example.com'),
+    await servers[1].signIn('player@example.com'),
+  ]
   const { id } = await owner.call('POST /merchants', { name: 'Harbour Roasters' })
-  const branch = await owner.call('POST /merchants/:id/branches', { id, name: 'Quay', address: '1', city: 'Lisbon', ...LISBON })
-  const stamp = await owner.call('POST /merchants/:id/templates', { id, type: 'stamp', name: 'Stamp', rarity: 'common' })
+  const branch = await owner.call('POST /merchants/:id/branches', {
+    id,
+    name: 'Quay',
+    address: '1',
+    city: 'Lisbon',
+    ...LISBON,
+  })
+  const stamp = await owner.call('POST /merchants/:id/templates', {
+    id,
+    type: 'stamp',
+    name: 'Stamp',
+    rarity: 'common',
+  })
   const { code: profileCode } = await player.call('POST /me/profile-code')
   const grant = { branchId: branch.id, profileCode, templateId: stamp.id, quantity: 1 }
 
-  const picture = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } }).jpeg().toBuffer()
+  const picture = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer()
   const { url } = await owner.call('POST /pictures', {}, { picture })
   expect((await fetch(servers[2].url + url)).headers.get('content-type')).toMatch(/^image\//)
 
@@ -35,13 +51,19 @@ test('three servers on one PostgreSQL act as one, also when one is killed', asyn
   await vi.waitUntil(() => heard.includes('changed'), PATIENT)
 
   const keys = Array.from({ length: 40 }, () => randomUUID())
-  const firstTries = keys.map((idempotencyKey) => on(0, owner).send('POST /till/grants', grant, { idempotencyKey }))
+  const firstTries = keys.map((idempotencyKey) =>
+    on(0, owner).send('POST /till/grants', grant, { idempotencyKey }),
+  )
   await Promise.any(firstTries)
   await Promise.all([servers[0].stop('SIGKILL'), Promise.allSettled(firstTries)])
   await Promise.all(
-    keys.map((idempotencyKey, index) => on(1 + (index % 2), owner).call('POST /till/grants', grant, { idempotencyKey })),
+    keys.map((idempotencyKey, index) =>
+      on(1 + (index % 2), owner).call('POST /till/grants', grant, { idempotencyKey }),
+    ),
   )
-  expect((await player.call('GET /inventory')).items).toMatchObject([{ type: 'stamp', count: 1 + keys.length }])
+  expect((await player.call('GET /inventory')).items).toMatchObject([
+    { type: 'stamp', count: 1 + keys.length },
+  ])
 
   await player.call('POST /auth/sign-out')
   await vi.waitUntil(() => heard.includes('signed-out') && !socket.connected, PATIENT)
