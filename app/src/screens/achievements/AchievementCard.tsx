@@ -64,7 +64,7 @@ export function AchievementCard({ achievement }: { achievement: AchievementView 
       action={claimButton}
     >
       {!isClaimed && (
-        <Meter label={name} value={value} goal={goal}>
+        <Meter label={name} value={unclaimed > 0 ? goal : value} goal={goal}>
           <Text variant="caption" tone="accent">
             {rewardText(rewardXp, rewardSilver, rewardItem)}
           </Text>
