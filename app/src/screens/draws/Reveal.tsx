@@ -16,7 +16,8 @@ import { Flash, Shockwave, STAGE_SIZE } from './stage-motion'
 import { useBuildUp, type Beat } from './useBuildUp'
 
 const CONFETTI_PER_RARITY = 11
-const STAGE_TOP_SHARE = 0.13
+/** About what the prize, its words and the buttons need. Half of any more goes above them. */
+const FILLED_HEIGHT = 540
 
 interface RevealProps {
   draw: Draw
@@ -70,7 +71,11 @@ function Performance({ draw, caption, children, next, onClose }: RevealProps): R
       <ScrollView
         scrollEnabled={shown}
         tabIndex={0}
-        contentContainerStyle={[styles.content, { paddingTop: top + height * STAGE_TOP_SHARE }]}
+        style={styles.scroller}
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: top + Math.max(space.xxl, (height - top - FILLED_HEIGHT) / 2) },
+        ]}
       >
         <Stage draw={draw} {...beat} />
         {shown && <PrizeDetails draw={draw} />}
@@ -120,6 +125,8 @@ export function Reveal(props: RevealProps): ReactElement {
 const useStyles = makeStyles(({ color, size, space }) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: color.page },
   column: { flex: 1, width: '100%', maxWidth: size.column },
+  // A browser focuses it first, and would frame the whole stage.
+  scroller: { outlineStyle: 'solid', outlineWidth: 0 },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg, overflow: 'hidden' },
   stage: { width: STAGE_SIZE, height: STAGE_SIZE, alignSelf: 'center', marginBottom: space.lg },
   header: {
