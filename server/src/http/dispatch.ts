@@ -1,12 +1,11 @@
 import { hash } from 'node:crypto'
-import { promisify } from 'node:util'
 import type { RouteKey } from '@stamp/core/contract/index'
 import type { Route } from '@stamp/core/contract/route'
-import { LIMITS } from '@stamp/core/rules/limits'
-import express, { type Request, type RequestHandler, type Response } from 'express'
+import type { Request, RequestHandler, Response } from 'express'
 import type { IdempotencyKey } from '../command/idempotency'
 import { runCommand, type Work } from '../command/run'
 import { refuse } from '../refusal'
+import { readJson, readPicture } from './bodies'
 import { admit, authenticate, standAtTill, type DeviceCaller, type UserCaller } from './callers'
 import { invalidInput } from './failures'
 import type { Call, Services } from './feature'
@@ -18,10 +17,6 @@ export type AnyHandler = (call: Record<keyof Call<RouteKey>, unknown>) => Promis
 const NO_PICTURE = Buffer.alloc(0)
 const KEY_PATTERN = /^[\x21-\x7e]{1,128}$/
 
-// A body is read as the route's own format whatever its Content-Type, so `curl -d` works.
-const readJson = promisify(express.json({ limit: LIMITS.jsonBytes, type: () => true }))
-const readBytes = promisify(express.raw({ limit: LIMITS.pictureBytes, type: () => true }))
-
 async function readInput(
   route: Route,
   request: Request,
@@ -29,7 +24,7 @@ async function readInput(
 ): Promise<Record<string, unknown>> {
   const hasJson = request.method !== 'GET' && !route.takesPicture
   if (hasJson) await readJson(request, response)
-  if (route.takesPicture) await readBytes(request, response)
+  if (route.takesPicture) await readPicture(request, response)
   const fields = (hasJson ? request.body : request.query) as object | undefined
   if (Array.isArray(fields)) refuse('malformed-request')
   const parsed = route.input.safeParse({ ...fields, ...request.params })

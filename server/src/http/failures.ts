@@ -3,10 +3,7 @@ import type { Logger } from 'pino'
 import type { z } from 'zod'
 import { isOutage } from '../db/errors'
 import { Refusal } from '../refusal'
-
-function sizeInWords(bytes: number): string {
-  return bytes >= 1e6 ? `${bytes / 1e6} MB` : `${bytes / 1e3} kB`
-}
+import { tooLarge } from './bodies'
 
 export function invalidInput(error: z.ZodError): Refusal {
   const [issue] = error.issues
@@ -21,7 +18,7 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
   if (error instanceof Refusal) return error
   // Express and its body parsers mark the client's mistakes with a status.
   const { status, limit } = Object(error) as { status?: unknown; limit?: number }
-  if (status === 413) return new Refusal('too-large', { limit: sizeInWords(limit ?? 0) })
+  if (status === 413) return tooLarge(limit ?? 0)
   if (status === 404) return new Refusal('not-found')
   if (typeof status === 'number' && status >= 400 && status < 500) return new Refusal('malformed-request')
   log.error({ err: error }, 'request failed')
