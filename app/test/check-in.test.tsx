@@ -59,6 +59,7 @@ const STANDING: Standing = {
   allowance: 1,
   checkInsLeft: 1,
   freezesReady: 0,
+  canArmFreeze: true,
   doubleXpArmed: false,
   extraCheckIn: false,
   lost: null,

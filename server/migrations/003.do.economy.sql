@@ -39,8 +39,8 @@ CREATE TABLE reservations (
   quota_per_unit int NOT NULL,
   expires_at timestamptz NOT NULL
 );
-CREATE INDEX ON reservations (template_id, expires_at);
-CREATE INDEX ON reservations (merchant_id, expires_at) WHERE quota_per_unit > 0;
+CREATE INDEX ON reservations (template_id, expires_at) WHERE units > 0;
+CREATE INDEX ON reservations (merchant_id, expires_at) WHERE quota_per_unit > 0 AND units > 0;
 
 CREATE TABLE items (
   id uuid PRIMARY KEY,
@@ -59,7 +59,8 @@ CREATE TABLE items (
   changed_at timestamptz NOT NULL,
   expires_at timestamptz
 );
-CREATE INDEX items_held ON items (owner_id, template_id, acquired_at, id) WHERE state IN ('owned', 'listed');
+CREATE INDEX items_in_stack ON items (owner_id, template_id, state, coalesce(expires_at, 'infinity'), id)
+  WHERE state IN ('owned', 'listed');
 CREATE INDEX items_stamps ON items (owner_id, merchant_id, acquired_at, id) WHERE type = 'stamp' AND state = 'owned';
 CREATE UNIQUE INDEX items_held_once ON items (owner_id, template_id)
   WHERE type IN ('badge', 'gacha') AND state IN ('owned', 'listed') AND expires_at IS NULL;

@@ -17,7 +17,10 @@ CREATE TABLE check_ins (
 
 CREATE INDEX branches_by_place ON branches USING gist (point(lng, lat)) WHERE closed_at IS NULL;
 
--- Without case or accents, so that "evora" finds Évora and sorts it under E.
-CREATE FUNCTION city_key(city text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-  RETURN lower(regexp_replace(normalize(city, NFKD), '[\u0300-\u036f]', '', 'g'));
-CREATE INDEX branches_by_city ON branches ((city_key(city) COLLATE "C"), id) WHERE closed_at IS NULL;
+-- Text without case or accents, as searchForm in core makes it.
+CREATE FUNCTION search_form(text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT translate(
+    replace(lower(regexp_replace(normalize($1, NFKD), '[\u0300-\u036f]', '', 'g')), 'ß', 'ss'), 'øłđıς’', 'oldiσ''')
+$$;
+
+CREATE INDEX branches_by_city ON branches ((search_form(city) COLLATE "C"), id) WHERE closed_at IS NULL;

@@ -25,8 +25,7 @@ CREATE INDEX stacks_by_name ON stacks (owner_id, shelf, by_name, template_id, st
 CREATE INDEX stacks_by_shop ON stacks (owner_id, merchant_id, shelf);
 CREATE UNIQUE INDEX stacks_on_profile ON stacks (owner_id, profile_slot) WHERE profile_slot IS NOT NULL;
 
-CREATE INDEX items_in_stack ON items (owner_id, template_id, state, coalesce(expires_at, 'infinity'), id)
-  WHERE state IN ('owned', 'listed');
+CREATE INDEX items_with_note ON items (owner_id) WHERE note IS NOT NULL;
 CREATE INDEX items_by_end ON items
   (owner_id, (CASE WHEN state IN ('used', 'redeemed') THEN changed_at ELSE expires_at END), id)
   WHERE state <> 'revoked' AND (type <> 'stamp' OR state <> 'used');
@@ -38,12 +37,6 @@ CREATE TABLE offer_claims (
   template_id uuid NOT NULL REFERENCES templates,
   CONSTRAINT offer_claims_once PRIMARY KEY (user_id, template_id)
 );
-
--- Text without case or accents, as searchForm in core makes it.
-CREATE FUNCTION search_form(text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
-  SELECT translate(
-    replace(lower(regexp_replace(normalize($1, NFKD), '[\u0300-\u036f]', '', 'g')), 'ß', 'ss'), 'øłđıς’', 'oldiσ''')
-$$;
 
 -- What a search looks through: the item's name and its shop's.
 CREATE FUNCTION search_text_of(template uuid) RETURNS text LANGUAGE sql STABLE AS $$

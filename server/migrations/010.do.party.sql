@@ -5,9 +5,8 @@ CREATE TABLE parties (
   owner_id uuid NOT NULL REFERENCES users,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON users (party_id) WHERE party_id IS NOT NULL;
 
--- Former members stay, so that a socket that has yet to leave the party's room is still kept from its events.
+-- Former members stay a while, so that a socket that has yet to leave the party's room is still kept from its events.
 CREATE TABLE party_members (
   party_id uuid NOT NULL REFERENCES parties ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users,
@@ -30,6 +29,7 @@ CREATE TABLE feed_events (
 );
 CREATE INDEX ON feed_events (party_id, id);
 CREATE INDEX ON feed_events (at);
+CREATE INDEX ON feed_events (user_id);
 
 -- A reaction that was taken back keeps its row, so that it counts towards achievements only once.
 CREATE TABLE feed_reactions (

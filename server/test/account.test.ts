@@ -177,3 +177,12 @@ test('balances and items move through the ledger, and the audit notices when the
   await expect(world.expectCleanAudit()).rejects.toThrow()
   await world.db.rows(sql`UPDATE items SET state = 'owned' WHERE id = ${item}`)
 })
+
+test('a lock that was sat out does not come back when the clock steps back', async () => {
+  const email = 'patient@example.com'
+  for (let tries = 0; tries < 5; tries += 1) await verify(email, '000000')
+  await world.advance(15 * MINUTE_MS)
+  expect((await verify(email, await askCode(email))).status).toBe(200)
+  await world.advance(-DAY_MS)
+  expect((await world.api.send('POST /auth/code', { email })).status).toBe(200)
+})

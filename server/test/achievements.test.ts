@@ -170,6 +170,9 @@ test('what an owner takes from their own shop does not count', async () => {
   await claim(shop.owner, quest)
   expect(await find(shop.owner, 'milestone', 'milestone-quests-1')).toMatchObject({ value: 0 })
   expect(await find(shop.owner, 'milestone', 'milestone-coupons-1')).toMatchObject({ value: 0 })
+  const [id] = await world.give(shop.owner, await shop.mint('consumable', { effect: 'double-xp' }))
+  await shop.owner.call('POST /items/:id/use', { id })
+  expect(await find(shop.owner, 'milestone', 'milestone-power-ups-1')).toMatchObject({ value: 0 })
 })
 
 test('a check-in adds one statement when it crosses goals, and none when it moves no quest or goal', async () => {

@@ -2,6 +2,7 @@ import { DAY_MS } from '@stamp/core/rules/dates'
 import { PLAN_TIERS } from '@stamp/core/rules/plans'
 import { describe, expect, test } from 'vitest'
 import type { Person } from '../src/stand-in/client'
+import { block } from './support/players'
 import { answerShare, drop, lapse, offerShare, quotaUsed, visit } from './support/shops'
 import { useWorld, type Shop } from './support/world'
 
@@ -126,6 +127,7 @@ describe('an airdrop', () => {
     expect((await claim(await world.player(), id)).body.code).toBe('airdrop-ended')
     const { items } = await shop.owner.call('GET /merchants/:id/airdrops', { id: shop.merchantId })
     expect(items).toMatchObject([{ status: 'ended' }])
+    expect(await quotaUsed(shop)).toBe(1)
   })
 
   test('lists are paged without a gap or a repeat', async () => {
@@ -238,4 +240,40 @@ describe('item sharing', () => {
     }
     for (const search of ['old', 'cafe pub', '%']) expect(await found(search)).toEqual([])
   })
+})
+
+test('retiring the item of an unanswered share leaves the shop free to offer another', async () => {
+  const [{ shop, coupon }, partner] = [await shopWithCoupon(), await world.shop()]
+  await offerShare(shop, partner, coupon)
+  await shop.owner.call('POST /merchants/:id/templates/:templateId/retire', {
+    id: shop.merchantId,
+    templateId: coupon,
+  })
+  expect((await offerShare(shop, partner, await shop.mint('coupon'))).status).toBe(200)
+})
+
+test('a shared item does not name its partner to a player who has blocked that shop', async () => {
+  const [{ shop, coupon }, partner, player] = [
+    await shopWithCoupon(),
+    await world.shop(),
+    await world.player(),
+  ]
+  await visit(player, partner)
+  const { id } = (await offerShare(shop, partner, coupon)).body
+  await answerShare(partner, id, 'accept')
+  expect(await sees(player, id)).toBe(true)
+  await block(world, player, partner.merchantId)
+  expect(await sees(player, id)).toBe(false)
+})
+
+test('stock that was released and given out stays sold out when the clock steps back', async () => {
+  const shop = await world.shop()
+  const templateId = await shop.mint('collectible', { supply: 2, onOffer: true })
+  await drop(shop, templateId, 2)
+  await world.advance(8 * DAY_MS)
+  const player = await world.player()
+  await world.give(player, templateId, 2)
+  await world.advance(-8 * DAY_MS)
+  const { items } = await player.call('GET /merchants/:id/offers', { id: shop.merchantId })
+  expect(items).toMatchObject([{ left: 0, status: 'sold-out' }])
 })

@@ -115,3 +115,16 @@ test('another shop’s branch is not found', async () => {
   const { branchId } = await world.shop()
   await expect(report(await world.shop(), { branchId })).rejects.toThrow('404')
 })
+
+test('a shop has still given its first stamp once that stamp is spent', async () => {
+  const [shop, player] = [await world.shop(), await world.player()]
+  const id = shop.merchantId
+  const card = await shop.owner.call('POST /merchants/:id/stamp-cards', {
+    id,
+    stampsRequired: 1,
+    rewardTemplateId: await shop.mint('coupon'),
+  })
+  await world.give(player, await shop.mint('stamp'))
+  await player.call('POST /stamp-cards/:id/redeem', { id: card.id })
+  expect((await shop.owner.call('GET /merchants/:id/dashboard', { id })).hasGivenStamp).toBe(true)
+})

@@ -99,3 +99,8 @@ test.each([
 ])('%j is refused', async (input) => {
   expect((await player.send('GET /branches/nearby', input)).body.code).toBe('invalid-input')
 })
+
+test('a city is found without the letters that a keyboard may lack', async () => {
+  await world.shop({ city: 'Łódź', place: { lat: 51.76, lng: 19.46 } })
+  expect((await player.call('GET /branches', { city: 'lodz' })).items).toMatchObject([{ city: 'Łódź' }])
+})

@@ -186,3 +186,15 @@ describe('a streak', () => {
     expect((await player.send('GET /streak/calendar', { month: '2027-13' })).status).toBe(400)
   })
 })
+
+test('freezes that are covering missed days keep their slots, and the streak says so', async () => {
+  const [shop, player] = [await world.shop(), await world.player()]
+  const [first, second, third] = await world.give(player, 'streak-freeze', 3)
+  await checkInAt(player, shop)
+  for (const id of [first, second]) await player.call('POST /items/:id/use', { id })
+  await world.advance(3 * DAY_MS)
+  expect(await player.call('GET /streak')).toMatchObject({ freezesReady: 0, canArmFreeze: false })
+  expect((await player.send('POST /items/:id/use', { id: third })).body.code).toBe('freezes-full')
+  await checkInAt(player, shop)
+  expect(await player.call('GET /streak')).toMatchObject({ streakDays: 2, canArmFreeze: true })
+})

@@ -3,6 +3,7 @@ import { DAY_MS } from '@stamp/core/rules/dates'
 import { describe, expect, test } from 'vitest'
 import { sql } from '../src/db/sql'
 import { giveOne, machine, poolOf, unlucky } from './support/machines'
+import { block, partyOf } from './support/players'
 import { useWorld, type Shop } from './support/world'
 
 const world = useWorld({ ports: { randomInt: unlucky } })
@@ -196,4 +197,30 @@ describe('a gacha', () => {
     await world.db.rows(sql`UPDATE merchants SET status = 'suspended' WHERE id = ${shop.merchantId}`)
     expect((await play()).body.code).toBe('machine-paused')
   })
+})
+
+test("a blocked shop's odds are shown only to those who hold something of it", async () => {
+  const [shop, stranger, holder] = [await world.shop(), await world.player(), await world.player()]
+  const id = await shop.mint('mystery-box', { gachaPool: poolOf({ [await shop.mint('coupon')]: 1 }) })
+  await world.give(holder, id)
+  await block(world, shop.owner, stranger.id)
+  await block(world, shop.owner, holder.id)
+  expect((await stranger.send('GET /templates/:id/odds', { id })).status).toBe(404)
+  expect((await holder.send('GET /templates/:id/odds', { id })).status).toBe(200)
+})
+
+test('the box offered next is the one that expires first, as in the inventory', async () => {
+  const [shop, player, friend] = [await world.shop(), await world.player(), await world.player()]
+  const box = await shop.mint('mystery-box', {
+    validDays: 5,
+    gachaPool: poolOf({ [await shop.mint('coupon')]: 1 }),
+  })
+  const older = await giveOne(world, friend, box)
+  await world.advance(DAY_MS)
+  const [id] = await world.give(player, box, 2)
+  await world.advance(DAY_MS)
+  await partyOf(player, friend)
+  await friend.call('POST /items/:id/gift', { id: older, toUserId: player.id })
+  await player.call('POST /items/:id/open', { id })
+  expect(await player.call('GET /items/:id/draw', { id })).toMatchObject({ itemId: older, usable: 2 })
 })

@@ -176,7 +176,7 @@ describe('a listing', () => {
     await world.db.rows(sql`UPDATE merchants SET status = 'closed' WHERE id = ${closing.merchantId}`)
     expect(await buy(await world.player({ gold: 80 }), id)).toMatchObject({ code: 'listing-closed' })
     await seller.call('POST /listings/:id/cancel', { id })
-    expect((await seller.send('GET /items/:id/sale', { id: itemId })).body.code).toBe('shop-not-open')
+    expect((await seller.send('GET /items/:id/sale', { id: itemId })).body.code).toBe('shop-not-trading')
   })
 
   it('ends when its item expires, whether or not the sweep has run', async () => {

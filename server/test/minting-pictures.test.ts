@@ -92,3 +92,15 @@ test("only the owner's own pictures can be used, and unused ones are swept after
   const statuses = [item, logo, recent, unused].map(async (url) => (await fetch(world.url + url)).status)
   expect(await Promise.all(statuses)).toEqual([200, 200, 200, 404])
 })
+
+test('a reported picture that its shop takes down is kept until a moderator has looked', async () => {
+  const [shop, player] = [await world.shop(), await world.player()]
+  const id = shop.merchantId
+  const logoUrl = (await send(shop.owner, await plain(8, 8).png().toBuffer())).body.url
+  await shop.owner.call('PATCH /merchants/:id', { id, logoUrl })
+  await player.call('POST /reports', { targetKind: 'merchant', targetId: id, category: 'offensive' })
+  await shop.owner.call('PATCH /merchants/:id', { id, logoUrl: null })
+  await world.advance(2 * DAY_MS)
+  await sweepPictures(world.server.services, world.now)
+  expect((await fetch(world.url + logoUrl)).status).toBe(200)
+})

@@ -2,6 +2,7 @@ import type { TemplateFields } from '@stamp/core/contract/minting'
 import { DAY_MS } from '@stamp/core/rules/dates'
 import { ITEM_TYPES, RARITIES } from '@stamp/core/rules/items'
 import { describe, expect, test } from 'vitest'
+import { lapse } from './support/shops'
 import { useWorld, type Shop } from './support/world'
 
 const world = useWorld()
@@ -289,4 +290,12 @@ describe('stamp cards', () => {
       [],
     )
   })
+})
+
+test('after a lapse, raising the supply of a rare item is minting it, and needs the plan', async () => {
+  const shop = await world.shop()
+  const templateId = await shop.mint('collectible', { rarity: 'legendary', supply: 2 })
+  await lapse(world, shop)
+  expect((await edit(shop, templateId, { supply: 100 })).body.message).toBe('Upgrade plan')
+  expect((await edit(shop, templateId, { supply: 1, name: 'The only one' })).status).toBe(200)
 })

@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest'
 import { identifier, sql } from '../src/db/sql'
 import { signIn } from '../src/stand-in/client'
+import { contentsOf } from './support/contents'
 import { holdingOf, partyOf } from './support/players'
+import { visit } from './support/shops'
+import { tillOf } from './support/till'
 import { LISBON, useWorld } from './support/world'
 
 const world = useWorld()
@@ -90,4 +93,43 @@ test('deleting an account ends all that it ran, and leaves its name in no table'
   const again = await signIn(world.url, owner.email, 'leaving_soon')
   expect(again.id).not.toBe(owner.id)
   expect(await again.call('GET /me')).toMatchObject({ xp: 0, gold: 0, merchantId: null })
+})
+
+test('deleting an account leaves no trace of where the player checked in', async () => {
+  const [shop, player] = [await world.shop({ name: 'Telltale Tearoom' }), await world.player()]
+  await partyOf(await world.player(), player)
+  await visit(player, shop)
+  await player.call('DELETE /me')
+  const traces = Object.entries(await contentsOf(world.db)).filter(([, rows]) =>
+    rows
+      .map((row) => JSON.stringify(row))
+      .some(
+        (row) =>
+          row.includes(player.id) &&
+          [shop.branchId, shop.merchantId, 'Telltale'].some((mark) => row.includes(mark)),
+      ),
+  )
+  expect(traces.map(([table]) => table)).toEqual([])
+})
+
+test("a shop's note to a player reaches no later holder, and goes with the account", async () => {
+  const [shop, player, friend] = [await world.shop(), await world.player(), await world.player()]
+  const [till, note] = [tillOf(shop), 'Happy birthday, Ana']
+  const [stamp, coupon] = [await shop.mint('stamp'), await shop.mint('coupon')]
+  await till.undo((await till.grant(player, coupon, { note })).body.id)
+  await till.grant(player, stamp, { note })
+  const card = await shop.owner.call('POST /merchants/:id/stamp-cards', {
+    id: shop.merchantId,
+    stampsRequired: 1,
+    rewardTemplateId: coupon,
+  })
+  await player.call('POST /stamp-cards/:id/redeem', { id: card.id })
+  await till.grant(player, await shop.mint('badge', { transferable: true }), { note })
+  const [{ id }] = (await player.call('GET /inventory', { type: 'badge' })).items
+  await partyOf(player, friend)
+  await player.call('POST /items/:id/gift', { id, toUserId: friend.id })
+  expect((await friend.call('GET /items/:id', { id })).note).toBeNull()
+
+  await player.call('DELETE /me')
+  expect(await world.db.rows(sql`SELECT id FROM items WHERE note = ${note}`)).toEqual([])
 })

@@ -70,6 +70,7 @@ const standing = z.object({
   allowance: z.int(),
   checkInsLeft: z.int(),
   freezesReady: z.int().describe('Armed freezes that no missed day has claimed yet.'),
+  canArmFreeze: z.boolean().describe('A claimed freeze keeps its slot until the next check-in.'),
   doubleXpArmed: z.boolean(),
   extraCheckIn: z.boolean(),
   lost: lostRun.nullable(),

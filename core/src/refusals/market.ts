@@ -4,5 +4,4 @@ export const marketRefusals = {
   'own-listing': [409, 'You cannot buy your own listing.'],
   'rank-too-low': [403, 'Reach rank {{minRank}} to buy this item.'],
   'gold-owed': [409, 'A refund left your gold below zero. Top it up to buy in the market again.'],
-  'shop-not-open': [409, "This item's shop is not open, so it cannot be sold."],
 } as const

@@ -33,7 +33,7 @@ type Happening =
     }
   | { kind: 'card-redeemed'; merchantId: string; cardId: string; reward: ActivityItem }
   | { kind: 'drew'; from: 'mystery-box' | 'gacha'; prize: ActivityItem }
-  | { kind: 'used'; effect: Effect }
+  | { kind: 'used'; effect: Effect; merchantId: string | null }
   | { kind: 'listed'; item: ActivityItem }
   | {
       kind: 'traded'

@@ -1,5 +1,6 @@
 import { DAY_MS } from './dates'
 import type { ItemType } from './items'
+import { canBeOffered } from './minting'
 
 export const AIRDROP = {
   /** How long an airdrop can be claimed, and how long a partner has to answer. */
@@ -8,9 +9,8 @@ export const AIRDROP = {
   maxQuantity: 100_000,
 } as const
 
-/** Stamps stand for purchases, so only the till gives them. */
 export function canAirdrop({ type }: { type: ItemType }): boolean {
-  return type !== 'stamp'
+  return canBeOffered(type)
 }
 
 export const AUDIENCES = ['all', 'cross-promo'] as const

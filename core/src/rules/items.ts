@@ -47,6 +47,14 @@ export function hasExpired(thing: { expiresAt: string | null }, now: Date): bool
   return thing.expiresAt !== null && Date.parse(thing.expiresAt) <= now.getTime()
 }
 
+/** A template that its shop no longer gives out. */
+export function isWithdrawn(
+  template: { retiredAt: string | null; expiresAt: string | null },
+  now: Date,
+): boolean {
+  return template.retiredAt !== null || hasExpired(template, now)
+}
+
 /** Expiry is worked out when read, so no job has to run on time. A spent item stays spent. */
 export function stateAt(item: { state: ItemState; expiresAt: string | null }, now: Date): ItemState {
   const held = item.state === 'owned' || item.state === 'listed'

@@ -1,5 +1,5 @@
 import type { Payout, Standing, StripDay } from '../contract/check-in'
-import { bonusOn, CHECK_IN_XP, paysAnything, streakXp } from './bonuses'
+import { bonusOn, CHECK_IN_XP, MAX_ARMED_FREEZES, paysAnything, streakXp } from './bonuses'
 import { addDays, type LocalDate } from './dates'
 import type { Walker } from './player'
 import { perksForRank, rankForXp } from './ranks'
@@ -74,6 +74,7 @@ export function standingAt(player: Walker, now: Date, timeZone = player.timeZone
     allowance,
     checkInsLeft: Math.max(0, allowance - visitedBranchIds.length),
     freezesReady: powerUps.freezesArmedAt.length - run.freezesNeeded,
+    canArmFreeze: powerUps.freezesArmedAt.length < MAX_ARMED_FREEZES,
     doubleXpArmed: powerUps.doubleXpArmed,
     extraCheckIn: powerUps.extraCheckInDay === run.day,
     lost: run.lost,

@@ -12,13 +12,13 @@ export function adjustBalance(
   player: Player,
   balance: Balance,
   amount: number,
-  cause: Cause,
+  cause: Pick<Cause, 'reason'>,
 ): void {
   if (amount === 0) return
   const rankBefore = rankForXp(player.xp)
   player[balance] += amount
-  tx.write(sql`INSERT INTO ledger (command_id, at, user_id, asset, amount, reason, branch_id)
-    VALUES (${tx.id}, ${tx.now}, ${player.id}, ${balance}, ${amount}, ${cause.reason}, ${cause.branchId ?? null})`)
+  tx.write(sql`INSERT INTO ledger (command_id, at, user_id, asset, amount, reason)
+    VALUES (${tx.id}, ${tx.now}, ${player.id}, ${balance}, ${amount}, ${cause.reason})`)
   const rankIndex = rankForXp(player.xp)
   if (rankIndex > rankBefore) tx.report(player, { kind: 'ranked-up', rankIndex })
 }
@@ -28,7 +28,7 @@ export function spend(
   player: Player,
   currency: 'gold' | 'silver',
   price: number,
-  cause: Cause,
+  cause: Pick<Cause, 'reason'>,
 ): void {
   if (player[currency] < price) refuse(`not-enough-${currency}`, { missing: price - player[currency] })
   adjustBalance(tx, player, currency, -price, cause)

@@ -3,7 +3,7 @@ import { isHeldOnce, stateAt, type ItemSource, type ItemState, type ItemType } f
 import type { Command } from '../command/command'
 import type { Player } from '../command/player'
 import type { Reader } from '../db/database'
-import { insertRow, insertRows, sql } from '../db/sql'
+import { insertRow, insertRows, sql, type Sql } from '../db/sql'
 import { refuse } from '../refusal'
 import type { Cause } from './ledger'
 import { selectTemplates, type Template } from './templates'
@@ -95,20 +95,35 @@ export async function usableItem(
   return item
 }
 
+/** True when the user holds an unexpired unit, listed or not. The order keeps it on the index items_in_stack. */
+export function holds(userId: string, templateId: Sql, now: Date): Sql {
+  return sql`((SELECT true FROM items held WHERE held.owner_id = ${userId} AND held.template_id = ${templateId}
+    AND held.state IN ('owned', 'listed') AND coalesce(held.expires_at, 'infinity') > ${now}
+    ORDER BY held.state LIMIT 1) IS NOT NULL)`
+}
+
+export async function heldAmong(
+  db: Reader,
+  userId: string,
+  templateIds: string[],
+  now: Date,
+): Promise<Set<string>> {
+  if (templateIds.length === 0) return new Set()
+  const rows = await db.rows<{ id: string }>(
+    sql`SELECT id FROM unnest(${templateIds}::uuid[]) wanted (id) WHERE ${holds(userId, sql`wanted.id`, now)}`,
+  )
+  return new Set(rows.map((row) => row.id))
+}
+
 /** The ids among these badges and gacha passes that the user cannot receive again. Other types are ignored. */
-export async function alreadyHeld(
+export function alreadyHeld(
   db: Reader,
   userId: string,
   templates: Template[],
   now: Date,
 ): Promise<Set<string>> {
   const ids = templates.filter((template) => isHeldOnce(template.type)).map((template) => template.id)
-  if (ids.length === 0) return new Set()
-  const rows = await db.rows<{ templateId: string }>(sql`
-    SELECT template_id FROM items
-    WHERE owner_id = ${userId} AND template_id = ANY(${ids}::uuid[]) AND state IN ('owned', 'listed')
-      AND (expires_at IS NULL OR expires_at > ${now})`)
-  return new Set(rows.map((row) => row.templateId))
+  return heldAmong(db, userId, ids, now)
 }
 
 export async function requireNotHeld(tx: Command, player: Player, template: Template): Promise<void> {
@@ -137,7 +152,10 @@ export function setItemState(tx: Command, items: Item[], state: StoredState, cau
   }
 }
 
-/** Hands an owned or listed item to another player. The caller holds both players' locks. */
+/**
+ * Hands an owned or listed item to another player, without the shop's note, which was meant for the first.
+ * The caller holds both players' locks.
+ */
 export async function transferItem(
   tx: Command,
   item: ItemWithTemplate,
@@ -147,8 +165,8 @@ export async function transferItem(
   if (!item.template.transferable) refuse('not-transferable')
   await requireNotHeld(tx, receiver, item.template)
   recordItems(tx, [item], item.state, -1, { reason: source })
-  Object.assign(item, { ownerId: receiver.id, state: 'owned', source } satisfies Partial<Item>)
-  tx.write(sql`UPDATE items SET owner_id = ${receiver.id}, state = 'owned', source = ${source},
+  Object.assign(item, { ownerId: receiver.id, state: 'owned', source, note: null } satisfies Partial<Item>)
+  tx.write(sql`UPDATE items SET owner_id = ${receiver.id}, state = 'owned', source = ${source}, note = NULL,
     acquired_at = ${tx.now}, changed_at = ${tx.now} WHERE id = ${item.id}`)
   replaceCode(tx, item)
   recordItems(tx, [item], 'owned', 1, { reason: source })

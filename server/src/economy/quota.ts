@@ -29,7 +29,7 @@ export async function readPlan(db: Reader, merchantId: string, now: Date): Promi
         AS plan_expires_at,
       pack_quota, minted_count + (
       SELECT coalesce(sum(r.units * r.quota_per_unit), 0) FROM reservations r
-      WHERE r.merchant_id = m.id AND r.quota_per_unit > 0 AND r.expires_at > ${now}) AS minted_count
+      WHERE r.merchant_id = m.id AND r.quota_per_unit > 0 AND r.units > 0 AND r.expires_at > ${now}) AS minted_count
     FROM merchants m WHERE id = ${merchantId}`)
   if (!row) refuse('not-found')
   const planTier = tierInForce(row, now)

@@ -1,6 +1,6 @@
 import { quotaPerUnit } from '@stamp/core/rules/plans'
 import type { Command } from '../command/command'
-import { insertRow, sql } from '../db/sql'
+import { insertRow, sql, type Sql } from '../db/sql'
 import { newId } from '../ids'
 import { requireStock, type Template } from './templates'
 
@@ -33,4 +33,9 @@ export async function takeReserved(tx: Command, template: Template, reservationI
 
 export function release(tx: Command, reservationId: string): void {
   tx.write(sql`UPDATE reservations SET units = 0 WHERE id = ${reservationId}`)
+}
+
+/** Frees the reservations whose ids the query selects, and leaves on record how many units went unclaimed. */
+export function endHolds(tx: Command, ids: Sql): void {
+  tx.write(sql`UPDATE reservations SET expires_at = ${tx.now} WHERE id IN (${ids})`)
 }

@@ -31,11 +31,19 @@ export interface Template extends Omit<ItemSummary, 'templateId'> {
 export const ITEM_SUMMARY_COLUMNS = sql`t.id AS template_id, t.type, t.name, t.rarity, t.image_url, t.effect,
   t.supply, t.merchant_id, m.name AS merchant_name, t.platform_key`
 
+/** True once a unit of `templates t` has been issued. The order keeps it on the index items_by_template. */
+export const WAS_ISSUED = sql`(SELECT true FROM items WHERE template_id = t.id ORDER BY template_id LIMIT 1) IS NOT NULL`
+
+/** True while `templates t` is neither retired nor past its date. */
+export function isCurrent(now: Date): Sql {
+  return sql`(t.retired_at IS NULL AND (t.expires_at IS NULL OR t.expires_at > ${now}))`
+}
+
 /** Selects whole `Template` rows. Follow it with a WHERE clause over `t` and `m`. */
 export function selectTemplates(now: Date): Sql {
   return sql`SELECT t.*, m.name AS merchant_name,
       CASE WHEN t.supply IS NULL THEN 0 ELSE (SELECT coalesce(sum(r.units), 0) FROM reservations r
-        WHERE r.template_id = t.id AND r.expires_at > ${now}) END AS reserved
+        WHERE r.template_id = t.id AND r.units > 0 AND r.expires_at > ${now}) END AS reserved
     FROM templates t LEFT JOIN merchants m ON m.id = t.merchant_id`
 }
 
@@ -59,9 +67,9 @@ export async function lockTemplate(tx: Command, id: string): Promise<Template> {
   return (await lockTemplates(tx, [id])).get(id) ?? refuse('not-found')
 }
 
-/** Null when the template is unlimited. */
+/** Null when the template is unlimited. A clock that steps back revives ended holds, hence the floor. */
 export function unitsLeft({ supply, issued, reserved }: Template): number | null {
-  return supply === null ? null : supply - issued - reserved
+  return supply === null ? null : Math.max(0, supply - issued - reserved)
 }
 
 export function requireStock(template: Template, count: number): void {

@@ -206,7 +206,7 @@ export const inventory: Translation<typeof english> = {
 
 export const inventoryRefusals: RefusalTexts<typeof refusals> = {
   'card-ended': 'Esta tarjeta ha terminado. Tus sellos siguen siendo tuyos.',
-  'shop-not-trading': 'Esta tienda está cerrada, así que no se ha gastado nada.',
+  'shop-not-trading': 'Esta tienda está cerrada. Conservas lo que tienes.',
   'offer-ended': 'Este objeto ya no está en oferta.',
   'offer-claimed': 'Ya has obtenido esta oferta.',
   'offer-needs-check-in': 'Haz check-in en esta tienda y luego podrás obtenerlo.',

@@ -68,5 +68,4 @@ export const marketRefusals: RefusalTexts<typeof refusals> = {
   'own-listing': 'No puedes comprar tu propio anuncio.',
   'rank-too-low': 'Alcanza el rango {{minRank}} para comprar este objeto.',
   'gold-owed': 'Un reembolso dejó tu oro por debajo de cero. Recárgalo para volver a comprar en el mercado.',
-  'shop-not-open': 'La tienda de este objeto no está abierta, así que no se puede vender.',
 }

@@ -81,6 +81,7 @@ function isSelfServed(activity: Activity, ownMerchantId: string | null): boolean
     case 'coupon-redeemed':
     case 'card-redeemed':
     case 'quest-claimed':
+    case 'used':
       return activity.merchantId === ownMerchantId
     default:
       return false

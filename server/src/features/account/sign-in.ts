@@ -83,7 +83,8 @@ export const verifyCode: Handler<'POST /auth/verify'> = ({ command, input }) =>
       ? codeHash === codeHashOf(email, input.code)
       : input.code === tx.ports.signInCodes.standing
     if (!correct) return countFailure(tx, signIn)
-    tx.write(sql`UPDATE sign_ins SET code_hash = NULL, resend_at = NULL, failures = 0 WHERE email = ${email}`)
+    tx.write(sql`UPDATE sign_ins SET code_hash = NULL, resend_at = NULL, failures = 0, locked_until = NULL
+      WHERE email = ${email}`)
 
     const known = await tx.row<{ id: string; status: string }>(
       sql`SELECT id, status FROM users WHERE email = ${email}`,

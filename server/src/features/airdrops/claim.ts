@@ -3,7 +3,7 @@ import { DAY_MS, laterBy } from '@stamp/core/rules/dates'
 import { insertRow, sql, type Sql } from '../../db/sql'
 import { merchantVisibleTo } from '../../db/visibility'
 import { issueItems } from '../../economy/issue'
-import { requireNotHeld } from '../../economy/items'
+import { holds, requireNotHeld } from '../../economy/items'
 import { takeReserved } from '../../economy/reservations'
 import { lockTemplate } from '../../economy/templates'
 import type { Handler } from '../../http/feature'
@@ -16,7 +16,8 @@ function sentTo(userId: string, now: Date): Sql {
   const recently = laterBy(now, -AIRDROP.recentVisitDays * DAY_MS)
   const since = sql`CASE a.partner_visitors WHEN 'recent' THEN ${recently}::timestamptz ELSE '-infinity' END`
   return sql`a.state = 'sent' AND m.owner_user_id <> ${userId} AND ${merchantVisibleTo(userId)}
-    AND (a.audience = 'all' OR ${hasVisited(userId, sql`a.partner_merchant_id`, since)})`
+    AND (a.audience = 'all' OR (SELECT ${merchantVisibleTo(userId)} AND ${hasVisited(userId, sql`m.id`, since)}
+      FROM merchants m WHERE m.id = a.partner_merchant_id))`
 }
 
 function claimOf(userId: string, airdropId: string | Sql): Sql {
@@ -26,9 +27,7 @@ function claimOf(userId: string, airdropId: string | Sql): Sql {
 /** True for the rows of `SELECT_AIRDROPS` that still have a unit which this user can take. */
 function claimableBy(userId: string, now: Date): Sql {
   return sql`${sentTo(userId, now)} AND r.units > 0 AND NOT EXISTS (${claimOf(userId, sql`a.id`)})
-    AND NOT (t.type IN ('badge', 'gacha') AND EXISTS (SELECT FROM items i
-      WHERE i.owner_id = ${userId} AND i.template_id = t.id AND i.state IN ('owned', 'listed')
-        AND (i.expires_at IS NULL OR i.expires_at > ${now})))`
+    AND NOT (t.type IN ('badge', 'gacha') AND ${holds(userId, sql`t.id`, now)})`
 }
 
 export const listOpenAirdrops: Handler<'GET /airdrops'> = ({ db, caller, input, now }) =>

@@ -30,7 +30,8 @@ export const proposeShare: Handler<'POST /merchants/:id/shares'> = ({ command, c
     if (offer.partnerMerchantId === merchantId) refuse('share-with-self', { field })
     const template = await lockUnits(tx, { merchantId, ...offer })
     const partner = await tx.row<{ isWaiting: boolean }>(sql`
-      SELECT EXISTS (SELECT FROM airdrops a WHERE a.partner_merchant_id = m.id AND a.state = 'proposed'
+      SELECT EXISTS (SELECT FROM airdrops a JOIN templates t ON t.id = a.template_id AND t.retired_at IS NULL
+        WHERE a.partner_merchant_id = m.id AND a.state = 'proposed'
         AND a.ends_at > ${tx.now} AND a.merchant_id = ${merchantId}) AS is_waiting
       FROM merchants m WHERE m.id = ${offer.partnerMerchantId} AND ${merchantVisibleTo(caller.userId)}`)
     if (!partner) refuse('not-found')

@@ -4,6 +4,7 @@ import { addDays } from '@stamp/core/rules/dates'
 import { dateIn } from '@stamp/core/rules/zones'
 import { NO_SQL, sql, type Sql } from '../../db/sql'
 import { readPlan } from '../../economy/quota'
+import { WAS_ISSUED } from '../../economy/templates'
 import type { Handler } from '../../http/feature'
 import { refuse } from '../../refusal'
 import { readBranches } from '../merchants/branches'
@@ -54,7 +55,7 @@ export const readDashboard: Handler<'GET /merchants/:id/dashboard'> = async ({ d
   const row = await db.row<Figures & { hasStampCard: boolean; hasGivenStamp: boolean }>(sql`
     SELECT ${sums('merchant')},
       EXISTS (SELECT FROM stamp_cards WHERE merchant_id = ${id} AND retired_at IS NULL) AS has_stamp_card,
-      EXISTS (SELECT FROM items WHERE merchant_id = ${id} AND type = 'stamp' AND state IN ('owned', 'listed'))
+      EXISTS (SELECT FROM templates t WHERE t.merchant_id = ${id} AND t.type = 'stamp' AND ${WAS_ISSUED})
         AS has_given_stamp
     FROM unnest(${branchIds}::uuid[], ${todays}::text[]) today (branch_id, day)
     JOIN daily_figures f ON f.merchant_id = ${id} AND f.day = today.day::date AND f.branch_id = today.branch_id`)

@@ -39,7 +39,8 @@ async function record(
     firstOfDay,
     streakDays,
   })
-  adjustBalance(tx, player, 'xp', xp, { reason: 'check-in', branchId })
+  // The ledger outlives the account, so it is not told where the player stood.
+  adjustBalance(tx, player, 'xp', xp, { reason: 'check-in' })
   const bonus = { silver: toIssue.silver, items: toIssue.items.map(platformTemplate) }
   const reward = payReward(tx, player, bonus, 'streak')
 

@@ -27,12 +27,13 @@ async function readCheckIns(db: Reader, userId: string, rest: Sql): Promise<Row[
   return rows.map((row) => ({ ...row, localTime: wallClock(new Date(row.at), row.timeZone) }))
 }
 
-export const readStanding: Handler<'GET /streak'> = async ({ db, caller, input, now }) => {
-  const player = await db.row<Walker>(
-    sql`SELECT xp, time_zone, streak, power_ups FROM users WHERE id = ${caller.userId}`,
-  )
-  return standingAt(player ?? refuse('signed-out'), now, input.timeZone)
+export async function readWalker(db: Reader, userId: string): Promise<Walker> {
+  const query = sql`SELECT xp, time_zone, streak, power_ups FROM users WHERE id = ${userId}`
+  return (await db.row<Walker>(query)) ?? refuse('signed-out')
 }
+
+export const readStanding: Handler<'GET /streak'> = async ({ db, caller, input, now }) =>
+  standingAt(await readWalker(db, caller.userId), now, input.timeZone)
 
 export const readCalendar: Handler<'GET /streak/calendar'> = async ({ db, caller, input: { month } }) => {
   const first = `${month}-01`

@@ -1,4 +1,5 @@
 import { NO_POWER_UPS, NO_STREAK } from '@stamp/core/rules/player'
+import { sql } from '../../db/sql'
 import type { Feature } from '../../http/feature'
 import { postCheckIn } from './check-in'
 import { readCalendar, readHistory, readStanding } from './history'
@@ -15,7 +16,8 @@ export const checkIn: Feature = {
     'GET /streak/calendar': readCalendar,
   },
   constraints: { check_ins_once_a_day: 'already-checked-in' },
-  onAccountDeleted(_tx, player) {
+  onAccountDeleted(tx, player) {
+    tx.write(sql`DELETE FROM check_ins WHERE user_id = ${player.id}`)
     player.streak = NO_STREAK
     player.powerUps = NO_POWER_UPS
   },

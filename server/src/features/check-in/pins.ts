@@ -15,7 +15,7 @@ const RADIANS = Math.PI / 180
 
 const PIN_COLUMNS = sql`b.id, b.merchant_id, b.name, b.address, b.city, b.lat, b.lng, b.time_zone,
   m.name AS merchant_name, m.category, m.logo_url`
-const CITY_KEY = sql`city_key(b.city) COLLATE "C"`
+const CITY_KEY = sql`search_form(b.city) COLLATE "C"`
 
 const nearbyCursor = z.tuple([z.number().min(0).max(NEARBY_RADIUS_M), id])
 const cityCursor = z.tuple([z.string().regex(/^[^\0]*$/), id])
@@ -65,7 +65,7 @@ export const nearbyPins: Handler<'GET /branches/nearby'> = async ({ db, caller, 
 
 export const pinsByCity: Handler<'GET /branches'> = async ({ db, caller, input }) => {
   const after = readCursor(input.cursor, cityCursor)
-  const typed = sql`city_key(${input.city ?? ''})`
+  const typed = sql`search_form(${input.city ?? ''})`
   const rows = await db.rows<Pin & { cityKey: string }>(sql`
     SELECT ${PIN_COLUMNS}, ${CITY_KEY} AS city_key FROM branches b JOIN merchants m ON m.id = b.merchant_id
     WHERE b.closed_at IS NULL AND ${merchantVisibleTo(caller.userId)}

@@ -5,10 +5,11 @@ import type { Reader } from '../../db/database'
 import { sql } from '../../db/sql'
 import { readItem } from '../../economy/items'
 import { stampBalance } from '../../economy/stamps'
-import { readTemplates, summaryOf, type Template } from '../../economy/templates'
+import { readTemplates, selectTemplates, summaryOf, type Template } from '../../economy/templates'
 import type { Handler } from '../../http/feature'
 import { refuse } from '../../refusal'
-import { isPaused, isUnexpired, kindOf, prizeIdsOf, readPool, shownOdds } from './pool'
+import { shopKnownTo, unitCount, unitsOfStack } from '../inventory/stacks'
+import { isPaused, kindOf, prizeIdsOf, readPool, shownOdds } from './pool'
 
 async function readOdds(db: Reader, userId: string, source: Template, now: Date): Promise<DrawOdds> {
   const prizes = readTemplates(db, prizeIdsOf(source), now)
@@ -16,8 +17,9 @@ async function readOdds(db: Reader, userId: string, source: Template, now: Date)
 }
 
 export const showOdds: Handler<'GET /templates/:id/odds'> = async ({ db, caller, input, now }) => {
-  const source = (await readTemplates(db, [input.id], now)).get(input.id) ?? refuse('not-found')
-  return readOdds(db, caller.userId, source, now)
+  const source = await db.row<Template>(sql`${selectTemplates(now)}
+    WHERE t.id = ${input.id} AND (t.merchant_id IS NULL OR ${shopKnownTo(caller.userId)})`)
+  return readOdds(db, caller.userId, source ?? refuse('not-found'), now)
 }
 
 interface Holdings {
@@ -31,13 +33,12 @@ export const showOffer: Handler<'GET /items/:id/draw'> = async ({ db, caller: { 
   const item = await readItem(db, userId, input.id, now)
   const { template } = item
   const kind = kindOf(template)
-  const usable = sql`items WHERE owner_id = ${userId} AND template_id = ${template.id}
-    AND state = 'owned' AND ${isUnexpired(now)}`
+  const stack = sql`s.owner_id = ${userId} AND s.template_id = ${template.id} AND s.state = 'owned'`
   const [odds, paused, holdings] = await Promise.all([
     readOdds(db, userId, template, now),
     isPaused(db, template, now),
-    db.row<Holdings>(sql`SELECT (SELECT count(*) FROM ${usable}) AS usable,
-      (SELECT id FROM ${usable} ORDER BY acquired_at, id LIMIT 1) AS next_id,
+    db.row<Holdings>(sql`SELECT coalesce((SELECT ${unitCount(now)} FROM stacks s WHERE ${stack}), 0) AS usable,
+      (SELECT unit.id FROM stacks s, LATERAL (${unitsOfStack(now)} LIMIT 1) unit WHERE ${stack}) AS next_id,
       ${stampBalance(userId, sql`${template.merchantId}`, now)} AS stamps,
       (SELECT min(stamps_required) FROM stamp_cards
         WHERE merchant_id = ${template.merchantId} AND retired_at IS NULL) AS card_stamps`),

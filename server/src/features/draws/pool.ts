@@ -10,7 +10,9 @@ import {
 import { isHeldOnce } from '@stamp/core/rules/items'
 import type { PoolEntry } from '@stamp/core/rules/minting'
 import type { Reader } from '../../db/database'
-import { sql, type Sql } from '../../db/sql'
+import { sql } from '../../db/sql'
+import { isTrading } from '../../db/visibility'
+import { heldAmong } from '../../economy/items'
 import { readPlan } from '../../economy/quota'
 import { summaryOf, unitsLeft, type Template } from '../../economy/templates'
 import { hashOf } from '../../ids'
@@ -35,10 +37,6 @@ export function prizeIdsOf(source: Template): string[] {
   return source.gachaPool?.map((entry) => entry.templateId) ?? []
 }
 
-export function isUnexpired(now: Date): Sql {
-  return sql`(expires_at IS NULL OR expires_at > ${now})`
-}
-
 /** `prizes` are the pool's templates: locked for a draw, and merely read for showing the odds. */
 export async function readPool(
   db: Reader,
@@ -49,17 +47,14 @@ export async function readPool(
 ): Promise<Pool> {
   const [templates, held, last] = await Promise.all([
     prizes,
-    db.rows<{ id: string }>(sql`
-      SELECT prize.id FROM unnest(${prizeIdsOf(source)}::uuid[]) prize (id), LATERAL (
-        SELECT FROM items WHERE owner_id = ${userId} AND template_id = prize.id
-          AND state IN ('owned', 'listed') AND ${isUnexpired(now)} LIMIT 1) held`),
+    heldAmong(db, userId, prizeIdsOf(source), now),
     db.row<{ misses: number }>(sql`SELECT misses FROM draws
       WHERE user_id = ${userId} AND template_id = ${source.id} ORDER BY position DESC LIMIT 1`),
   ])
   const candidates = (source.gachaPool ?? []).flatMap(({ templateId, weight }): Prize[] => {
     const template = templates.get(templateId)
     if (!template) return []
-    const inCollection = held.some(({ id }) => id === templateId)
+    const inCollection = held.has(templateId)
     const heldOnce = inCollection && isHeldOnce(template.type)
     return [{ ...template, weight, unitsLeft: unitsLeft(template), inCollection, heldOnce }]
   })
@@ -81,9 +76,6 @@ export function shownOdds({ stampCost, guarantee }: Template, { odds, oddsVersio
 /** A machine takes no stamps while its shop is closed or its quota overdrawn. A box always opens. */
 export async function isPaused(db: Reader, { type, merchantId }: Template, now: Date): Promise<boolean> {
   if (type !== 'gacha' || merchantId === null) return false
-  const [plan, open] = await Promise.all([
-    readPlan(db, merchantId, now),
-    db.row(sql`SELECT id FROM merchants WHERE id = ${merchantId} AND status = 'active'`),
-  ])
+  const [plan, open] = await Promise.all([readPlan(db, merchantId, now), isTrading(db, merchantId)])
   return !open || plan.quotaLeft < 0
 }

@@ -6,6 +6,7 @@ import { notBlocked } from '../../db/visibility'
 import { readItem } from '../../economy/items'
 import { summaryOf } from '../../economy/templates'
 import type { Handler } from '../../http/feature'
+import { readParty } from '../party/members'
 import { shownUnit, type StoredUnit } from './list'
 import { unitCount, unitsOfStack } from './stacks'
 
@@ -27,7 +28,7 @@ function readStory(db: Reader, itemId: string, viewerId: string): Promise<StoryE
 export const showItem: Handler<'GET /items/:id'> = async ({ db, caller: { userId }, input, now }) => {
   const { template, ...item } = await readItem(db, userId, input.id, now)
   const unlisted = sql`s.owner_id = ${userId} AND s.template_id = ${template.id} AND s.state = 'owned'`
-  const [stack, units, story, partyMate] = await Promise.all([
+  const [stack, units, story, party] = await Promise.all([
     db.row<{ count: number; onProfile: boolean }>(
       sql`SELECT ${unitCount(now)} AS count, s.profile_slot IS NOT NULL AS on_profile FROM stacks s WHERE ${unlisted}`,
     ),
@@ -35,9 +36,7 @@ export const showItem: Handler<'GET /items/:id'> = async ({ db, caller: { userId
       sql`SELECT unit.* FROM stacks s, LATERAL (${unitsOfStack(now)} LIMIT ${OTHER_UNITS}) unit WHERE ${unlisted}`,
     ),
     readStory(db, item.id, userId),
-    db.row(sql`
-      SELECT FROM users me JOIN users mate ON mate.party_id = me.party_id AND mate.id <> me.id
-      WHERE me.id = ${userId} AND mate.status = 'active' AND ${notBlocked(userId, sql`mate.id`)} LIMIT 1`),
+    readParty(db, userId),
   ])
   const state = stateAt(item, now)
   const { description, terms, transferable, stampCost } = template
@@ -52,7 +51,7 @@ export const showItem: Handler<'GET /items/:id'> = async ({ db, caller: { userId
     count: stack?.count ?? 0,
     others: units.filter((unit) => unit.id !== item.id).map((unit) => shownUnit(unit, true)),
     story,
-    hasPartyMate: partyMate !== undefined,
+    hasPartyMate: party !== null && party.members.length > 1,
     onProfile: state === 'owned' && stack?.onProfile === true,
   }
 }

@@ -124,7 +124,7 @@ export const listShops: Handler<'GET /inventory/shops'> = async ({ db, caller, i
 
 // Both as in the index items_by_end.
 const ENDS_AT = sql`(CASE WHEN i.state IN ('used', 'redeemed') THEN i.changed_at ELSE i.expires_at END)`
-const HAS_AN_END = sql`i.state <> 'revoked' AND (i.type <> 'stamp' OR i.state <> 'used')`
+export const HAS_AN_END = sql`i.state <> 'revoked' AND (i.type <> 'stamp' OR i.state <> 'used')`
 
 export const listPast: Handler<'GET /inventory/past'> = async ({ db, caller, input, now }) => {
   const before = readCursor(input.cursor, z.tuple([z.iso.datetime().startsWith('2'), id]))

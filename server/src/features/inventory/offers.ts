@@ -1,7 +1,8 @@
 import { id } from '@stamp/core/contract/fields'
 import type { Offer } from '@stamp/core/contract/inventory'
 import type { RefusalCode } from '@stamp/core/refusals/index'
-import { hasExpired } from '@stamp/core/rules/items'
+import { isWithdrawn } from '@stamp/core/rules/items'
+import { canBeOffered } from '@stamp/core/rules/minting'
 import { quotaPerUnit } from '@stamp/core/rules/plans'
 import { NIL } from 'uuid'
 import type { Reader } from '../../db/database'
@@ -11,7 +12,14 @@ import { merchantVisibleTo } from '../../db/visibility'
 import { issueItems } from '../../economy/issue'
 import { alreadyHeld } from '../../economy/items'
 import { lockPlan, readPlan, type MerchantPlan } from '../../economy/quota'
-import { lockTemplate, selectTemplates, summaryOf, unitsLeft, type Template } from '../../economy/templates'
+import {
+  isCurrent,
+  lockTemplate,
+  selectTemplates,
+  summaryOf,
+  unitsLeft,
+  type Template,
+} from '../../economy/templates'
 import type { Handler } from '../../http/feature'
 import { refuse } from '../../refusal'
 import { hasVisited } from '../analytics/visitors'
@@ -54,8 +62,8 @@ export const listOffers: Handler<'GET /merchants/:id/offers'> = async ({ db, cal
   const [plan, templates] = await Promise.all([
     readPlan(db, input.id, now),
     db.rows<Template>(sql`${selectTemplates(now)}
-      WHERE t.merchant_id = ${input.id} AND t.on_offer AND t.retired_at IS NULL AND t.type <> 'stamp'
-        AND (t.expires_at IS NULL OR t.expires_at > ${now}) AND t.id > ${readCursor(input.cursor, id) ?? NIL}
+      WHERE t.merchant_id = ${input.id} AND t.on_offer AND t.type <> 'stamp' AND ${isCurrent(now)}
+        AND t.id > ${readCursor(input.cursor, id) ?? NIL}
       ORDER BY t.id LIMIT ${input.limit + 1}`),
   ])
   const statusOf = await readStatuses(db, caller.userId, plan, templates, now)
@@ -72,9 +80,8 @@ export const claimOffer: Handler<'POST /offers/:id/claim'> = ({ command, caller,
   command(async (tx) => {
     const player = await tx.lockPlayer(caller.userId)
     const template = await lockTemplate(tx, input.id)
-    const { merchantId, onOffer, retiredAt, type } = template
-    if (!merchantId || !onOffer || retiredAt || type === 'stamp' || hasExpired(template, tx.now))
-      refuse('offer-ended')
+    const { merchantId, onOffer, type } = template
+    if (!merchantId || !onOffer || !canBeOffered(type) || isWithdrawn(template, tx.now)) refuse('offer-ended')
     const statusOf = await readStatuses(tx, player.id, await lockPlan(tx, merchantId), [template], tx.now)
     const status = statusOf(template)
     if (status !== 'open') refuse(REFUSAL_BY_STATUS[status])

@@ -6,9 +6,11 @@ import { activate } from '@stamp/core/rules/power-ups'
 import { standingAt } from '@stamp/core/rules/standing'
 import type { Reader } from '../../db/database'
 import { sql } from '../../db/sql'
+import { isTrading } from '../../db/visibility'
 import { setItemState, usableItem } from '../../economy/items'
 import type { Handler } from '../../http/feature'
 import { refuse } from '../../refusal'
+import { readWalker } from '../check-in/history'
 import { countExpiringSoon } from './list'
 import { SHOP_COLUMNS } from './stacks'
 
@@ -23,10 +25,10 @@ async function activePowerUps(db: Reader, player: Walker, now: Date): Promise<Ac
 
 export const showOverview: Handler<'GET /inventory/overview'> = async ({ db, caller, now }) => {
   const [player, expiringSoon] = await Promise.all([
-    db.row<Walker>(sql`SELECT xp, time_zone, streak, power_ups FROM users WHERE id = ${caller.userId}`),
+    readWalker(db, caller.userId),
     countExpiringSoon(db, caller.userId, now),
   ])
-  return { powerUps: await activePowerUps(db, player ?? refuse('signed-out'), now), expiringSoon }
+  return { powerUps: await activePowerUps(db, player, now), expiringSoon }
 }
 
 export const useConsumable: Handler<'POST /items/:id/use'> = ({ command, caller, input }) =>
@@ -37,13 +39,10 @@ export const useConsumable: Handler<'POST /items/:id/use'> = ({ command, caller,
     const effect = item.template.effect ?? refuse('wrong-item-type')
     const activation = activate(player, { effect, merchantId }, tx.now)
     if (activation.refusal) refuse(activation.refusal)
-    if (effect === 'double-stamps') {
-      const trading = await tx.row(sql`SELECT FROM merchants WHERE id = ${merchantId} AND status = 'active'`)
-      if (!trading) refuse('shop-not-trading')
-    }
+    if (effect === 'double-stamps' && !(await isTrading(tx, merchantId))) refuse('shop-not-trading')
     player.powerUps = activation.powerUps
     setItemState(tx, [item], 'used', { reason: 'use' })
-    tx.report(player, { kind: 'used', effect })
+    tx.report(player, { kind: 'used', effect, merchantId })
     const progress = await tx.settle()
     return { powerUps: await activePowerUps(tx, player, tx.now), progress }
   })

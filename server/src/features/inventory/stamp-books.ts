@@ -1,17 +1,18 @@
 import type { StampBook, StampEvent } from '@stamp/core/contract/inventory'
 import type { ShopSummary } from '@stamp/core/contract/merchants'
 import type { ItemSummary } from '@stamp/core/contract/shapes'
-import { redeemableUntil, retiredCardCutoff, STAMP_CARD } from '@stamp/core/rules/stamp-cards'
+import { redeemableUntil, STAMP_CARD } from '@stamp/core/rules/stamp-cards'
 import { z } from 'zod'
 import type { Reader } from '../../db/database'
 import { readCursor, toPage } from '../../db/paging'
-import { sql, type Sql } from '../../db/sql'
+import { sql } from '../../db/sql'
 import { issueItems } from '../../economy/issue'
 import { requireNotHeld } from '../../economy/items'
 import { spendStamps } from '../../economy/stamps'
 import { activityItemOf, ITEM_SUMMARY_COLUMNS, lockTemplate } from '../../economy/templates'
 import type { Handler } from '../../http/feature'
 import { refuse } from '../../refusal'
+import { isRedeemable } from '../minting/cards'
 import { shelfOf, SHOP_COLUMNS, shopKnownTo, unitCount } from './stacks'
 
 /** Room for every running card, and as many retired ones. */
@@ -23,11 +24,6 @@ interface CardRow extends ItemSummary {
   id: string
   stampsRequired: number
   retiredAt: string | null
-}
-
-/** True for a row of `stamp_cards` aliased `c` that is open, or retired but still redeemable. */
-function stillRedeemable(now: Date): Sql {
-  return sql`(c.retired_at IS NULL OR c.retired_at > ${retiredCardCutoff(now)})`
 }
 
 export async function readStampBooks(
@@ -46,7 +42,7 @@ export async function readStampBooks(
       SELECT card.* FROM merchants m, LATERAL (
         SELECT c.id, c.stamps_required, c.retired_at, ${ITEM_SUMMARY_COLUMNS}
         FROM stamp_cards c JOIN templates t ON t.id = c.reward_template_id
-        WHERE c.merchant_id = m.id AND ${stillRedeemable(now)}
+        WHERE c.merchant_id = m.id AND ${isRedeemable(now)}
         ORDER BY c.retired_at DESC NULLS FIRST, c.id LIMIT ${CARDS_PER_SHOP}) card
       WHERE m.id = ANY(${merchantIds}::uuid[]) AND m.status = 'active'`),
   ])
@@ -97,7 +93,7 @@ export const redeemCard: Handler<'POST /stamp-cards/:id/redeem'> = ({ command, c
     const [player, card] = await Promise.all([
       tx.lockPlayer(caller.userId),
       tx.row<CardToRedeem>(sql`
-        SELECT c.merchant_id, c.stamps_required, c.reward_template_id, ${stillRedeemable(tx.now)} AS redeemable,
+        SELECT c.merchant_id, c.stamps_required, c.reward_template_id, ${isRedeemable(tx.now)} AS redeemable,
           m.status = 'active' AS trading
         FROM stamp_cards c JOIN merchants m ON m.id = c.merchant_id WHERE c.id = ${input.id}`),
     ])

@@ -4,6 +4,7 @@ import { runCommand } from '../../command/run'
 import { sql, type Sql } from '../../db/sql'
 import { setItemState, type Item } from '../../economy/items'
 import type { Services } from '../../http/feature'
+import { HAS_AN_END } from './list'
 
 const SWEEP_BATCH = 1000
 
@@ -47,8 +48,10 @@ export async function clearInventory(tx: Command, player: Player): Promise<void>
     sql`SELECT * FROM items WHERE owner_id = ${player.id} AND state = 'owned'`,
   )
   setItemState(tx, items, 'expired', { reason: 'account-deleted' })
-  tx.write(sql`UPDATE items SET note = NULL, code = NULL
-    WHERE owner_id = ${player.id} AND state <> 'revoked' AND (type <> 'stamp' OR state <> 'used')`)
+  tx.write(sql`UPDATE items SET note = NULL WHERE owner_id = ${player.id} AND note IS NOT NULL`)
+  tx.write(
+    sql`UPDATE items i SET code = NULL WHERE owner_id = ${player.id} AND code IS NOT NULL AND ${HAS_AN_END}`,
+  )
   tx.write(sql`DELETE FROM offer_claims WHERE user_id = ${player.id}`)
 }
 

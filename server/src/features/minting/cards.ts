@@ -24,7 +24,8 @@ import { mint } from './mint'
 
 type CardRow = StampCard['reward'] & Pick<StampCard, 'id' | 'stampsRequired' | 'createdAt' | 'retiredAt'>
 
-function isRedeemable(now: Date): Sql {
+/** True for a row of `stamp_cards` aliased `c` that is running, or retired but still redeemable. */
+export function isRedeemable(now: Date): Sql {
   return sql`(c.retired_at IS NULL OR c.retired_at > ${retiredCardCutoff(now)})`
 }
 

@@ -6,21 +6,17 @@ import type { Reader } from '../../db/database'
 import { readCursor, toPage } from '../../db/paging'
 import { NO_SQL, sql, type Sql } from '../../db/sql'
 import { readPlan } from '../../economy/quota'
-import { selectTemplates, unitsLeft, type Template } from '../../economy/templates'
+import { isCurrent, selectTemplates, unitsLeft, WAS_ISSUED, type Template } from '../../economy/templates'
 import type { Handler } from '../../http/feature'
 import { refuse } from '../../refusal'
 import { lastDayBefore, shopZone } from './shop-time'
-
-function isCurrent(now: Date): Sql {
-  return sql`(t.retired_at IS NULL AND (t.expires_at IS NULL OR t.expires_at > ${now}))`
-}
 
 /** `rest` continues the WHERE clause over `t`. */
 async function readOwn(db: Reader, merchantId: string, now: Date, rest: Sql): Promise<ItemTemplate[]> {
   const [zone, rows] = await Promise.all([
     shopZone(db, merchantId),
     db.rows<Template & { termsFixed: boolean }>(sql`
-      SELECT t.*, (SELECT true FROM items WHERE template_id = t.id ORDER BY template_id LIMIT 1) IS NOT NULL
+      SELECT t.*, ${WAS_ISSUED}
         OR EXISTS (SELECT FROM reservations WHERE template_id = t.id AND expires_at > ${now} AND units > 0)
         AS terms_fixed
       FROM (${selectTemplates(now)} WHERE t.merchant_id = ${merchantId} ${rest}) t ORDER BY t.id DESC`),

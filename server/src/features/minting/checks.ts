@@ -1,4 +1,4 @@
-import { hasExpired, type Rarity } from '@stamp/core/rules/items'
+import { hasExpired, isWithdrawn, type Rarity } from '@stamp/core/rules/items'
 import { poolProblems, type Problem, type TemplateRules } from '@stamp/core/rules/minting'
 import { allowsRarity } from '@stamp/core/rules/plans'
 import type { Command } from '../../command/command'
@@ -23,8 +23,7 @@ export function requireStillGiven(
   field: string,
   now: Date,
 ): void {
-  if (template.retiredAt || hasExpired(template, now))
-    refuse('no-longer-given', { field, name: template.name })
+  if (isWithdrawn(template, now)) refuse('no-longer-given', { field, name: template.name })
 }
 
 /** A prize that was in the pool `before` may stay, even if it has since been retired or has expired. */

@@ -9,6 +9,7 @@ import { chargeQuota, lockPlan, requireQuota } from '../../economy/quota'
 import type { Handler } from '../../http/feature'
 import { merchantRoom } from '../../realtime/rooms'
 import { refuse } from '../../refusal'
+import { releaseAirdropsOf } from '../airdrops/retiring'
 import { isCardReward } from './cards'
 import { readOwnTemplate } from './catalogue'
 import { requireFutureExpiry, requireNoProblems, requireRarity, requireSoundPool } from './checks'
@@ -60,8 +61,9 @@ export const editTemplate: Handler<'PATCH /merchants/:id/templates/:templateId'>
     const changes = changesTo(before, { ...given, ...deadline })
     await requireAllowed(tx, merchantId, before, changes)
     await requirePicture(tx, caller.userId, changes.imageUrl, 'imageUrl')
-    if (changes.rarity) requireRarity(plan, changes.rarity)
+
     const extraQuota = quotaToMint({ ...before, ...changes }) - quotaToMint(before)
+    if (changes.rarity || extraQuota > 0) requireRarity(plan, changes.rarity ?? before.rarity)
     if (extraQuota > 0) requireQuota(plan, extraQuota)
 
     const gachaPool = changes.gachaPool && json(changes.gachaPool)
@@ -79,6 +81,7 @@ export const retireTemplate: Handler<'POST /merchants/:id/templates/:templateId/
   command((tx) => {
     tx.write(sql`UPDATE templates SET retired_at = ${tx.now}
       WHERE id = ${input.templateId} AND merchant_id = ${input.id} AND retired_at IS NULL`)
+    releaseAirdropsOf(tx, input.id, input.templateId)
     tx.changed(merchantRoom(input.id))
     return readOwnTemplate(tx, input.id, input.templateId, tx.now)
   })

@@ -70,5 +70,6 @@ export function servePictures(router: Router, { db }: Services): void {
 export function sweepPictures({ db }: Services, now: Date): Promise<unknown> {
   return db.rows(sql`DELETE FROM pictures p WHERE touched_at < ${laterBy(now, -DAY_MS)}
     AND NOT EXISTS (SELECT FROM templates WHERE image_url = p.url)
-    AND NOT EXISTS (SELECT FROM merchants WHERE logo_url = p.url)`)
+    AND NOT EXISTS (SELECT FROM merchants WHERE logo_url = p.url)
+    AND NOT EXISTS (SELECT FROM reports WHERE target_image_url = p.url AND state = 'open')`)
 }

@@ -1,4 +1,4 @@
-import { laterBy } from '@stamp/core/rules/dates'
+import { DAY_MS, laterBy } from '@stamp/core/rules/dates'
 import { PARTY } from '@stamp/core/rules/party'
 import { sql } from '../../db/sql'
 import type { Feature } from '../../http/feature'
@@ -6,6 +6,9 @@ import { postToFeed, react, readFeed } from './feed'
 import { gift, recipients } from './gifts'
 import { create, handOver, join, leaveParty, readParty } from './members'
 import { REACTION_LIMIT, servePartySocket } from './socket'
+
+/** Far longer than a socket could linger in the room of a party that its player has left. */
+const FORMER_MEMBERS_KEPT_MS = 30 * DAY_MS
 
 export const party: Feature = {
   handlers: {
@@ -34,8 +37,14 @@ export const party: Feature = {
   constraints: { parties_code_unique: 'retry' },
   onActivity: postToFeed,
   onSocket: servePartySocket,
-  onAccountDeleted: (tx, player) => (player.partyId ? leaveParty(tx, player) : undefined),
-  sweep: ({ db }, now) => db.rows(sql`DELETE FROM feed_events WHERE at < ${laterBy(now, -PARTY.feedKeptMs)}`),
+  async onAccountDeleted(tx, player) {
+    tx.write(sql`DELETE FROM feed_events WHERE user_id = ${player.id}`)
+    if (player.partyId) await leaveParty(tx, player)
+  },
+  async sweep({ db }, now) {
+    await db.rows(sql`DELETE FROM feed_events WHERE at < ${laterBy(now, -PARTY.feedKeptMs)}`)
+    await db.rows(sql`DELETE FROM party_members WHERE left_at < ${laterBy(now, -FORMER_MEMBERS_KEPT_MS)}`)
+  },
   audit: {
     "A player's party differs from their membership": sql`
       SELECT u.id FROM users u LEFT JOIN party_members p ON p.user_id = u.id AND p.left_at IS NULL

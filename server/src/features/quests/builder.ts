@@ -7,7 +7,7 @@ import type { Command } from '../../command/command'
 import { readCursor, toPage } from '../../db/paging'
 import { insertRow, json, NO_SQL, sql } from '../../db/sql'
 import { lockPlan } from '../../economy/quota'
-import { releaseEach } from '../../economy/release-each'
+import { endHolds } from '../../economy/reservations'
 import { readTemplates, unitsLeft, type Template } from '../../economy/templates'
 import type { Handler } from '../../http/feature'
 import { newId } from '../../ids'
@@ -101,7 +101,7 @@ export const endQuest: Handler<'POST /merchants/:id/quests/:questId/end'> = ({ c
       // Those who have finished keep the reward that was set aside for them.
       const unfinished = sql`quest_id = ${questId} AND reservation_id IS NOT NULL AND claimed_at IS NULL
         AND state = 'active'`
-      releaseEach(tx, sql`SELECT reservation_id FROM quest_progress WHERE ${unfinished}`)
+      endHolds(tx, sql`SELECT reservation_id FROM quest_progress WHERE ${unfinished}`)
       tx.changed(merchantRoom(merchantId))
     }
     return readOwnQuest(tx, merchantId, questId)

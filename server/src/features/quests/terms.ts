@@ -1,11 +1,11 @@
 import type { ShopSummary } from '@stamp/core/contract/merchants'
 import type { OwnQuest } from '@stamp/core/contract/quests'
-import { hasExpired } from '@stamp/core/rules/items'
+import { isWithdrawn } from '@stamp/core/rules/items'
 import type { QuestObstacle, Step } from '@stamp/core/rules/quests'
 import type { Reader } from '../../db/database'
 import { sql, type Sql } from '../../db/sql'
 import { readPlan } from '../../economy/quota'
-import { readTemplates, summaryOf, unitsLeft, type Template } from '../../economy/templates'
+import { isCurrent, readTemplates, summaryOf, unitsLeft, type Template } from '../../economy/templates'
 import { refuse } from '../../refusal'
 import { lastDayBefore, shopZone } from '../minting/shop-time'
 import { isRunning } from './progress'
@@ -31,18 +31,13 @@ interface Target {
   isGone: boolean
 }
 
-function isWithdrawn(template: Template, now: Date): boolean {
-  return template.retiredAt !== null || hasExpired(template, now)
-}
-
 async function readTargets(db: Reader, steps: Step[], now: Date): Promise<Map<string, Target>> {
   const ids = steps.flatMap((step) => step.targetId ?? [])
   if (ids.length === 0) return new Map()
   const rows = await db.rows<Target & { id: string }>(sql`
     SELECT id, name, closed_at IS NOT NULL AS is_gone FROM branches WHERE id = ANY(${ids}::uuid[])
     UNION ALL
-    SELECT id, name, retired_at IS NOT NULL OR coalesce(expires_at <= ${now}, false)
-    FROM templates WHERE id = ANY(${ids}::uuid[])`)
+    SELECT id, name, NOT ${isCurrent(now)} FROM templates t WHERE id = ANY(${ids}::uuid[])`)
   return new Map(rows.map((row) => [row.id, row]))
 }
 

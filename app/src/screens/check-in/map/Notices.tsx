@@ -15,9 +15,9 @@ const CLOSING_MS = 3 * HOUR_MS
 /** After this many days a lost streak is old news, and only the streak screen mentions it. */
 const MOURNING_DAYS = 7
 
-function AtRisk({ endsAt, freezesReady }: Standing): ReactElement {
+function AtRisk({ endsAt, freezesReady, canArmFreeze }: Standing): ReactElement {
   const now = useNow()
-  const arm = useHeldFreeze(freezesReady === 0)
+  const arm = useHeldFreeze(freezesReady === 0 && canArmFreeze)
   if (freezesReady > 0) return <Banner icon="shield" message={t('checkIn.notice.covered')} />
   const isClosing = Date.parse(endsAt) - now.getTime() < CLOSING_MS
   return (

@@ -52,8 +52,8 @@ function StreakCard({ standing, shops }: { standing: Standing; shops: Shop[] }):
   )
 }
 
-function PowerUpRows({ freezesReady, doubleXpArmed, extraCheckIn }: Standing): ReactElement {
-  const arm = useHeldFreeze(freezesReady < MAX_ARMED_FREEZES)
+function PowerUpRows({ canArmFreeze, doubleXpArmed, extraCheckIn }: Standing): ReactElement {
+  const arm = useHeldFreeze(canArmFreeze)
   const active = (key: 'double-xp' | 'extra-check-in', subtitle: string): ReactElement => (
     <Row title={itemName(platformItem(key))} subtitle={subtitle} leading={<PrizeArt prize={key} />} />
   )
