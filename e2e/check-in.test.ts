@@ -4,6 +4,7 @@ import { beforeAll, expect, test } from 'vitest'
 import { checkInAt } from '../server/test/support/check-ins'
 import { LISBON, metresNorthOf, type Shop } from '../server/test/support/world'
 import { expectAccessible, see, seeNo, shot, tap, text, useApp } from './support'
+import { inspect, TAKES_PICTURES } from './support/tour'
 
 const { world, open } = useApp()
 let shop: Shop
@@ -20,6 +21,14 @@ const away = (metres: number) => ({ position: metresNorthOf(LISBON, metres) })
 function walk(page: Page, metres: number, accuracy = 10) {
   const { lat, lng } = metresNorthOf(LISBON, metres)
   return page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy })
+}
+
+/** Taps check-in, and lets the request hang for the app's whole 15 seconds. */
+async function timeOutCheckIn(page: Page) {
+  await page.clock.install()
+  await page.route('**/check-ins', () => undefined, { times: 1 })
+  await Promise.all([page.waitForRequest('**/check-ins'), tap(page, 'Check in · +10 XP')])
+  await page.clock.fastForward(15_000)
 }
 
 /** As when the player puts the phone away and takes it out again. */
@@ -47,14 +56,12 @@ test('50 m from a shop, one tap gives 10 XP and a streak; a second is refused', 
   await page.getByRole('button', { name: /Harbour Roasters.*Visited today/ }).waitFor()
   await tap(page, 'Check in')
   await see(page, 'Already checked in today')
-  await shot(page, 'check-in-already')
   expect(await player.call('GET /me')).toMatchObject({ xp: 10, streakDays: 1 })
 
   await walk(page, -190)
   await tap(page, /Paper Lantern Books.*In range/)
   await tap(page, 'Check in')
   await see(page, /Rank 2 \(Wanderer\) or an Extra check-in item gives one more a day/)
-  await shot(page, 'check-in-spent')
 })
 
 test('with location denied, shops are listed by city and check-in is off', async () => {
@@ -65,7 +72,6 @@ test('with location denied, shops are listed by city and check-in is off', async
   await expectAccessible(page)
   await tap(page, 'Harbour Roasters')
   expect(await page.getByRole('button', { name: 'Check in', exact: true }).isDisabled()).toBe(true)
-  await shot(page, 'check-in-denied')
 })
 
 test('a check-in at 95 XP reaches rank 1 and names the next perk', async () => {
@@ -86,13 +92,11 @@ test('a vague fix and a far one each get their own words, and the sheet follows 
   await see(page, /^Cannot place you, try again/)
   await see(page, /check that precise location is on/)
   expect(await text(page, /Location is not allowed/).count()).toBe(0)
-  await shot(page, 'check-in-vague')
 
   await walk(page, 101, 5)
   await see(page, 'Quay Street · 101 m away')
   await tap(page, 'Check in')
   await see(page, 'Too far: you are 101 m away.')
-  await shot(page, 'check-in-far')
 
   await walk(page, 60, 35)
   await seeNo(page, /^Too far/)
@@ -114,7 +118,6 @@ test('offline, the saved pins show with a badge and a check-in asks to connect',
   await tap(page, /Harbour Roasters.*In range/)
   await tap(page, 'Check in · +10 XP')
   await see(page, 'Connect to continue')
-  await shot(page, 'check-in-offline')
   expect((await player.call('GET /me')).xp).toBe(0)
 })
 
@@ -125,6 +128,56 @@ test('a check-in whose reply is lost is celebrated, and paid once', async () => 
   await tap(page, 'Check in · +10 XP')
   await see(page, 'Streak started')
   expect((await player.call('GET /me')).xp).toBe(10)
+})
+
+test('a check-in that times out says that trying again is safe, and the retry pays once', async () => {
+  const player = await world.player()
+  const page = await open(player, away(50))
+  await see(page, 'Check in · +10 XP')
+  await timeOutCheckIn(page)
+  await see(page, 'The server took too long to answer. Try again.')
+  await see(page, 'Trying again is safe: a check-in never counts twice.')
+  await tap(page, 'Check in · +10 XP')
+  await see(page, 'Streak started')
+  expect((await player.call('GET /me')).xp).toBe(10)
+})
+
+const THEMES = TAKES_PICTURES ? (['dark', 'light'] as const) : (['light'] as const)
+
+test.for(THEMES)('every failure fits and reads: %s', async (theme) => {
+  const player = await world.player()
+  const page = await open(player, { ...away(50), theme })
+  const faults: string[] = []
+  async function look(name: string, message: string | RegExp, at = page) {
+    await see(at, message)
+    faults.push(...(await inspect(at, `check-in/${theme}/${name}`)))
+  }
+
+  await see(page, 'Check in · +10 XP')
+  await timeOutCheckIn(page)
+  await look('timeout', /^The server took too long/)
+  await tap(page, 'Check in · +10 XP')
+  await tap(page, 'Keep exploring')
+  await tap(page, 'Check in')
+  await look('already', 'Already checked in today')
+  await tap(page, /Paper Lantern Books.*Out of range/)
+  await tap(page, 'Check in')
+  await look('far', /^Too far/)
+  await walk(page, -190, 1200)
+  await see(page, 'Quay Street · 10 m away')
+  await tap(page, 'Check in')
+  await look('vague', /^Cannot place you/)
+  await walk(page, -180)
+  await see(page, 'Quay Street · 20 m away')
+  await tap(page, 'Check in')
+  await look('spent', /or an Extra check-in item/)
+  await page.context().setOffline(true)
+  await tap(page, 'Check in')
+  await look('offline', 'We could not reach the server.')
+  const denied = await open(player, { theme })
+  await tap(denied, 'Harbour Roasters')
+  await look('denied', 'Check-in needs your location.', denied)
+  expect(faults).toEqual([])
 })
 
 test('the app rolls over by itself at the shop’s midnight, whatever the phone’s zone', async () => {

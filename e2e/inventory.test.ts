@@ -23,7 +23,7 @@ test('acceptance 4: the tenth stamp lands live, Redeem enables, and ten stamps b
   const page = await open(player, { path: 'inventory', position: shop.place })
   await see(page, '8 of 10 · 2 more for “Free flat white”')
 
-  await tap(page, 'Show my code')
+  await tap(page, 'My profile code')
   await grantAtTill(shop, player, shop.stamp)
   await see(page, 'New stamp')
   await page

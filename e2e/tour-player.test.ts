@@ -78,6 +78,7 @@ async function arrange() {
     { screen: 'Coupon', params: item('coupon') },
     { screen: 'Draw', state: 'box', params: item('mystery-box') },
     { screen: 'Draw', state: 'gacha', params: item('gacha') },
+    { screen: 'Draw', state: 'prize', params: item('gacha'), act: taps(() => t('draws.play', { count: 2 })) },
     { screen: 'Album' },
     { screen: 'PastItems' },
     { screen: 'Quests' },

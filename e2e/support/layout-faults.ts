@@ -23,6 +23,7 @@ export function layoutFaults(): string[] {
     if (!hasRole && !startsTapArea) return
     if (!hasRole) faults.add(`No role: ${element.outerHTML.slice(0, 160)}`)
     if (nameOf(element) === '') faults.add(`No name: ${element.outerHTML.slice(0, 160)}`)
+    checkEdges(element)
     // A month's seven columns cannot each be 44 wide on the smallest phones.
     const narrowest = Math.min(TOUCH, element.closest('[data-testid="month"]') ? innerWidth / 8 : TOUCH)
     const { offsetWidth: width, offsetHeight: height } = element
@@ -43,8 +44,13 @@ export function layoutFaults(): string[] {
     for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[\p{L}\p{N}_]+/gu)) {
       range.setStart(node, index)
       range.setEnd(node, index + word.length)
-      if (word.length <= LONGEST_WORD && range.getClientRects().length > 1) faults.add(`Word split: ${word}`)
+      const lines = new Set([...range.getClientRects()].map((piece) => piece.top))
+ if (word.length <= LONGEST_WORD && lines.size > 1) faults.add(`Word split: ${word}`)
     }
+    checkEdges(element)
+  }
+
+  function checkEdges(element: Element) {
     if (mayOverflow(element)) return
     const { left, right } = element.getBoundingClientRect()
     for (let box = element.parentElement; box; box = box.parentElement) {

@@ -29,7 +29,7 @@ export interface Stop {
   act?: (page: Page) => Promise<unknown>
 }
 
-const TAKES_PICTURES = process.env.SCREENSHOTS === '1'
+export const TAKES_PICTURES = process.env.SCREENSHOTS === '1'
 const SMALL = { width: 320, height: 640 }
 
 const HARDEST: Pass = { name: 'light-es-320', phone: { theme: 'light', language: 'es', viewport: SMALL } }

@@ -68,5 +68,5 @@ const useStyles = makeStyles(({ color, radius, size, space }) => ({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, padding: space.sm },
   title: { flex: 1, paddingVertical: space.xs },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 }))

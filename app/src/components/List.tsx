@@ -5,6 +5,7 @@ import type { Read } from '../state'
 import { makeStyles, useTheme } from '../theme'
 import { useBottomClearance } from './insets'
 import { Spinner, StaleNote, Unloaded } from './Loaded'
+import { useIsCramped } from './room'
 import { usePullToRefresh } from './usePullToRefresh'
 
 interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
@@ -34,13 +35,14 @@ export function List<Item>({
   const { space } = useTheme()
   const paddingBottom = useBottomClearance()
   const refreshControl = usePullToRefresh(read.refetch)
+  const isCramped = useIsCramped()
   const overhang = columns === 2 ? space.md / 2 : 0
   return (
     <View style={styles.list}>
       <FlashList
         data={items}
         keyExtractor={keyOf}
-        numColumns={columns}
+        numColumns={isCramped ? 1 : columns}
         renderItem={({ item }) => (
           <View style={columns === 2 ? styles.cell : styles.row}>{renderItem(item)}</View>
         )}

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View, type AccessibilityProps } from 'react-native'
+import { useFontScale } from '../device/text-size'
 import { makeStyles, type Tone } from '../theme'
 import { Icon, type IconName } from './Icon'
+import { useColumnWidth, useIsCramped } from './room'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 import type { PressHandler } from './usePress'
@@ -27,6 +29,11 @@ export interface RowProps extends AccessibilityProps {
   onPress?: PressHandler
 }
 
+/** What a row keeps for its art and its texts. An action that does not fit beside them goes below. */
+const KEPT = { art: 90, texts: 86 }
+/** A value may take about a quarter of the column. A longer one goes under the subtitle. */
+const COLUMN_PER_VALUE_LETTER = 29
+
 export function Row(props: RowProps): ReactElement {
   const {
     title,
@@ -44,6 +51,14 @@ export function Row(props: RowProps): ReactElement {
     ...access
   } = props
   const styles = useStyles()
+  const isCramped = useIsCramped()
+  const body = [styles.body, { flexBasis: KEPT.art + KEPT.texts * useFontScale() }]
+  const isValueBelow = (value?.length ?? 0) * COLUMN_PER_VALUE_LETTER > useColumnWidth() || isCramped
+  const amount = value !== undefined && (
+    <Text variant="strong" tone="accent">
+      {value}
+    </Text>
+  )
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} tone={disabled ? 'muted' : tone} />)}
@@ -52,24 +67,21 @@ export function Row(props: RowProps): ReactElement {
           {title}
         </Text>
         {typeof subtitle === 'string' ? <Text variant="caption">{subtitle}</Text> : subtitle}
+        {isValueBelow && amount}
         {children ? <View style={styles.extra}>{children}</View> : null}
       </View>
-      {value !== undefined && (
-        <Text variant="strong" tone="accent" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isValueBelow && amount}
       {trailing ?? (onPress && !action && <Icon name="chevron-right" tone="muted" />)}
     </>
   )
   return (
     <View style={[styles.row, highlighted && styles.highlighted]}>
       {onPress ? (
-        <Touchable onPress={onPress} disabled={disabled} style={styles.body} {...access}>
+        <Touchable onPress={onPress} disabled={disabled} style={body} {...access}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.body} {...access}>
+        <View style={body} {...access}>
           {content}
         </View>
       )}
@@ -81,6 +93,8 @@ export function Row(props: RowProps): ReactElement {
 const useStyles = makeStyles(({ color, radius, space }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: radius.card,
     borderWidth: 1,
@@ -89,7 +103,8 @@ const useStyles = makeStyles(({ color, radius, space }) => ({
   },
   highlighted: { borderColor: color.accent },
   body: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
@@ -99,12 +114,11 @@ const useStyles = makeStyles(({ color, radius, space }) => ({
   },
   texts: { flex: 1 },
   extra: { gap: space.xs, marginTop: 6 },
-  value: { maxWidth: '45%', textAlign: 'right' },
   action: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
     paddingRight: 6,
-    paddingVertical: space.xs,
+    paddingVertical: 5,
   },
 }))

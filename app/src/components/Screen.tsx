@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { onBackButton } from '../device/back-button'
 import { AboveKeyboard, FieldScrollView } from '../device/keyboard'
+import { useFontScale } from '../device/text-size'
 import { t } from '../i18n'
 import { useIsVisible } from '../state'
 import { makeStyles, useTheme } from '../theme'
@@ -12,7 +13,8 @@ import { LeaveGuard } from './form/LeaveGuard'
 import type { FormStatus } from './form/useAppForm'
 import { IconButton } from './IconButton'
 import { InTabsContext, useBottomClearance } from './insets'
-import { Text } from './Text'
+import { useColumnWidth } from './room'
+import { Text, TITLE_SCALE_LIMIT } from './Text'
 import type { PressHandler } from './usePress'
 import { usePullToRefresh } from './usePullToRefresh'
 
@@ -33,6 +35,27 @@ interface ScreenProps {
   /** Pinned to the bottom and kept above the keyboard: the main action. */
   footer?: ReactNode
   children?: ReactNode
+}
+
+/** A title's average letter, as a share of its font size. */
+const LETTER_WIDTH = 0.56
+
+function Header({ title = '', action, onBack }: Pick<ScreenProps, 'title' | 'action' | 'onBack'>): ReactElement {
+  const styles = useStyles()
+  const { size, space, type } = useTheme()
+  const buttons = [onBack, action].filter(Boolean).length
+  const room = useColumnWidth() - 2 * space.lg - buttons * (size.touch + space.md)
+  const fontSize = (type.title.fontSize ?? 0) * Math.min(useFontScale(), TITLE_SCALE_LIMIT)
+  const isLong = onBack !== undefined && title.length * fontSize * LETTER_WIDTH > room
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
+      <Text variant="title" numberOfLines={2} style={[styles.title, isLong && styles.longTitle]}>
+        {title}
+      </Text>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  )
 }
 
 export function Screen({
@@ -70,19 +93,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, { paddingTop: top + space.lg }]}>
-      {title !== undefined && (
-        <View style={styles.header}>
-          {goBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={goBack} />}
-          <Text
-            variant="title"
-            numberOfLines={2}
-            style={[styles.title, title.length > 14 && goBack && styles.longTitle]}
-          >
-            {title}
-          </Text>
-          {action ? <View style={styles.action}>{action}</View> : null}
-        </View>
-      )}
+      {title !== undefined && <Header title={title} action={action} onBack={goBack} />}
       {scroll ? (
         <FieldScrollView
           bottomOffset={footerHeight + space.xxl}
@@ -119,7 +130,7 @@ const useStyles = makeStyles(({ color, size, space, type }) => ({
     marginBottom: space.md,
     paddingHorizontal: space.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   longTitle: {
     fontSize: type.name.fontSize,
     lineHeight: type.name.lineHeight,

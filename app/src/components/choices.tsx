@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 import { makeStyles } from '../theme'
+import { useIsCramped } from './room'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -16,6 +17,9 @@ interface ChoiceProps<Value> {
   value: Value
   onChange: (value: Value) => unknown
 }
+
+/** Fits a dialog on the smallest phone. */
+const WIDEST_CHIP = 250
 
 function Chip({
   label,
@@ -34,7 +38,7 @@ function Chip({
       onPress={onPress}
       style={[styles.chip, chosen && styles.chosenChip]}
     >
-      <Text variant="chip" tone="accent">
+      <Text variant="chip" tone="accent" numberOfLines={2} center>
         {label}
       </Text>
     </Touchable>
@@ -78,8 +82,9 @@ export function ChipRow<Value>({
 /** Two to four views of one screen. */
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles()
+  const isCramped = useIsCramped()
   return (
-    <View role="tablist" aria-label={label} style={styles.segments}>
+    <View role="tablist" aria-label={label} style={[styles.segments, isCramped && styles.wrapped]}>
       {options.map((option) => {
         const chosen = option.value === value
         return (
@@ -88,7 +93,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosenSegment]}
+            style={[styles.segment, isCramped ? styles.ownWidth : styles.equalWidth, chosen && styles.chosenSegment]}
           >
             <Text
               variant={options.length > 3 ? 'label' : 'strong'}
@@ -112,10 +117,11 @@ const useStyles = makeStyles(({ color, radius, size, space }) => ({
   chip: {
     minHeight: size.touch,
     minWidth: size.touch,
-    maxWidth: '100%',
+    maxWidth: WIDEST_CHIP,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 14,
+    paddingVertical: space.xs,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: color.outline,
@@ -130,11 +136,11 @@ const useStyles = makeStyles(({ color, radius, size, space }) => ({
     borderColor: color.cardOutline,
     backgroundColor: color.card,
   },
+  equalWidth: { flex: 1, paddingHorizontal: 2 },
+  ownWidth: { flexGrow: 1, paddingHorizontal: space.sm },
   segment: {
-    flex: 1,
     minHeight: size.touch,
     justifyContent: 'center',
-    paddingHorizontal: 2,
     borderRadius: radius.inner,
   },
   chosenSegment: { backgroundColor: color.accentFill },

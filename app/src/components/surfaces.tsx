@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
 import { makeStyles } from '../theme'
+import { useIsCramped } from './room'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 import type { PressHandler } from './usePress'
@@ -20,7 +21,8 @@ export function Card({ onPress, highlighted, style, ...rest }: CardProps): React
 /** Holds rows or cards, or with `across`, figures side by side. */
 export function Tray({ across, style, ...rest }: ViewProps & { across?: boolean }): ReactElement {
   const styles = useStyles()
-  return <View style={[styles.tray, across && styles.across, style]} {...rest} />
+  const isCramped = useIsCramped()
+  return <View style={[styles.tray, across && !isCramped && styles.across, style]} {...rest} />
 }
 
 interface SectionProps {
@@ -56,8 +58,9 @@ interface FigureProps {
 /** A number that the player owns, over its name. */
 export function Figure({ value, label, art, onPress }: FigureProps): ReactElement {
   const styles = useStyles()
+  const isCramped = useIsCramped()
   return (
-    <Card onPress={onPress} style={styles.figure}>
+    <Card onPress={onPress} style={[styles.figure, !isCramped && styles.share]}>
       <View style={styles.amount}>
         {art}
         <Text variant={value.length > (art ? 3 : 6) ? 'button' : 'figure'} tone="accent" center>
@@ -84,8 +87,8 @@ const useStyles = makeStyles(({ color, radius, space }) => ({
   tray: { gap: 6, padding: space.sm, borderRadius: radius.tray, backgroundColor: color.tray },
   across: { flexDirection: 'row', gap: space.sm },
   section: { gap: space.sm, marginTop: space.xs },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
   amount: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -95,5 +98,6 @@ const useStyles = makeStyles(({ color, radius, space }) => ({
     columnGap: space.xs,
     minHeight: 30,
   },
-  figure: { flex: 1, gap: 0, justifyContent: 'center', paddingHorizontal: space.xs, paddingVertical: 10 },
+  share: { flex: 1 },
+  figure: { gap: 0, justifyContent: 'center', paddingHorizontal: space.xs, paddingVertical: 10 },
 }))

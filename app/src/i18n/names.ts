@@ -1,6 +1,7 @@
 import { PLATFORM_ITEMS, type PlatformKey } from '@stamp/core/rules/platform-items'
 import { RANKS } from '@stamp/core/rules/ranks'
 import { platformItems as spanishItems } from './es/platform-items'
+import { zonePlaces } from './es/zones'
 import { currentLanguage, t } from './translate'
 
 function isPlatformKey(key: string | null): key is PlatformKey {
@@ -23,4 +24,10 @@ export function itemDescription(item: { description: string; platformKey: string
 
 export function rankName(rankIndex: number): string {
   return t(`rank.${(RANKS[rankIndex] ?? RANKS[0]).key}`)
+}
+
+/** `America/New_York` as "New York" or "Nueva York". */
+export function zonePlace(timeZone: string): string {
+  const place = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ')
+  return currentLanguage() === 'es' ? (zonePlaces[place] ?? place) : place
 }

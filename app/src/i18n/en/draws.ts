@@ -11,7 +11,8 @@ export const draws = {
     'already-held': 'Already yours',
     'below-guarantee': 'Not on this play',
   },
-  guaranteed: '{{rarity}} or better guaranteed',
+  orBetter: '{{rarity}} or better',
+  guaranteed: '{{floor}} guaranteed',
   within_one: 'on this play',
   within_other: 'within {{count}} plays',
   guaranteeOut: 'none in stock',
@@ -46,6 +47,6 @@ export const draws = {
   youWon: 'You won {{name}}',
   seeIt: 'See it in my inventory',
   seeNewOdds: 'See the new odds',
-  seeGuaranteed: 'Next play: {{rarity}} or better',
+  seeGuaranteed: 'Next play: {{floor}}',
   missed: 'Your prize from {{name}}',
 } as const

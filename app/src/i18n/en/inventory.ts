@@ -1,5 +1,4 @@
 export const inventory = {
-  myCode: 'Show my code',
   search: 'Search items and shops',
   type: 'Type',
   empty: 'No items yet',

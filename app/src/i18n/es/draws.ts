@@ -15,7 +15,8 @@ export const draws: Translation<typeof english> = {
     'already-held': 'Ya es tuyo',
     'below-guarantee': 'No en esta tirada',
   },
-  guaranteed: '{{rarity}} o mejor garantizado',
+  orBetter: '{{rarity}} o mejor',
+  guaranteed: '{{floor}} garantizado',
   within_one: 'en esta tirada',
   within_other: 'en {{count}} tiradas o menos',
   guaranteeOut: 'sin existencias',
@@ -50,7 +51,7 @@ export const draws: Translation<typeof english> = {
   youWon: 'Has ganado {{name}}',
   seeIt: 'Verlo en mi inventario',
   seeNewOdds: 'Ver las nuevas probabilidades',
-  seeGuaranteed: 'Próxima tirada: {{rarity}} o mejor',
+  seeGuaranteed: 'Próxima tirada: {{floor}}',
   missed: 'Tu premio de {{name}}',
 }
 

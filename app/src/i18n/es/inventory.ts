@@ -3,7 +3,6 @@ import type { inventory as english } from '../en/inventory'
 import type { RefusalTexts, Translation } from '../types'
 
 export const inventory: Translation<typeof english> = {
-  myCode: 'Mostrar mi código',
   search: 'Buscar objeto o tienda',
   type: 'Tipo',
   empty: 'Aún no tienes objetos',

@@ -13,11 +13,6 @@ export function prizeNames({ silver, items }: Bonus): string[] {
   return silver > 0 ? [t('common.silver', { amount: silver }), ...names] : names
 }
 
-/** `America/New_York` as "New York". */
-export function zoneName(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ')
-}
-
 export function timeUntil(instant: string, now: Date): string {
   return formatDuration(Date.parse(instant) - now.getTime())
 }

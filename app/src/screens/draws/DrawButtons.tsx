@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { Banner, Button, Text } from '../../components'
 import { refusalText, t } from '../../i18n'
 import { go } from '../../navigation/go'
+import { rarityFloor } from './rarity-floor'
 
 interface DrawButtonProps {
   offer: DrawOffer
@@ -65,7 +66,7 @@ export function DrawAgain({ offer, seenVersion, onDraw, onSeeOdds }: DrawAgainPr
   if (obstacleTo(offer) !== undefined || stampsAfter(offer) < 0) return null
   if (oddsVersion !== seenVersion) {
     const sure =
-      guarantee?.playsLeft === 1 && t('draws.seeGuaranteed', { rarity: t(`rarity.${guarantee.rarity}`) })
+      guarantee?.playsLeft === 1 && t('draws.seeGuaranteed', { floor: rarityFloor(guarantee.rarity) })
     return <Button variant="outline" label={sure || t('draws.seeNewOdds')} onPress={onSeeOdds} />
   }
   const label = stampCost === null ? t('draws.openAnother') : t('draws.playAgain', { count: stampCost })

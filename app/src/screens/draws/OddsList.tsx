@@ -8,6 +8,7 @@ import { useRead } from '../../state'
 import { makeStyles } from '../../theme'
 import { joinFacts, stockText } from '../minting/facts'
 import { formatChance } from './percent'
+import { rarityFloor } from './rarity-floor'
 
 function prizeNote(prize: PrizeOdds): string {
   if (prize.out) return t(`draws.out.${prize.out}`)
@@ -20,7 +21,7 @@ function GuaranteeMeter({
   playsLeft,
 }: NonNullable<DrawOdds['guarantee']>): ReactElement {
   const styles = useStyles()
-  const promise = t('draws.guaranteed', { rarity: t(`rarity.${rarity}`) })
+  const promise = t('draws.guaranteed', { floor: rarityFloor(rarity) })
   return (
     <Card highlighted={playsLeft === 1}>
       <View style={styles.promise}>

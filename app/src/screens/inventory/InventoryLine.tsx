@@ -2,7 +2,7 @@ import type { Stack } from '@stamp/core/contract/inventory'
 import { leadingCard } from '@stamp/core/rules/inventory'
 import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
-import { Pill, Section } from '../../components'
+import { Pill, Section, useIsCramped } from '../../components'
 import { ItemTile } from '../../components/art'
 import { t } from '../../i18n'
 import { go } from '../../navigation/go'
@@ -32,10 +32,11 @@ function StackTile({ stack }: { stack: Stack }): ReactElement {
 
 export const InventoryLine = memo(function InventoryLine({ line }: { line: Line }): ReactElement {
   const styles = useStyles()
+  const isCramped = useIsCramped()
   switch (line.kind) {
     case 'heading': {
       const album = (
-        <Pill icon="book-open" label={t('inventory.album.title')} onPress={() => go.to('Album')} />
+        <Pill icon="book-open" label={t('inventory.album.title')} onPress={() => go.to('Album', { merchantId: line.firstShopId })} />
       )
       return <Section title={t(`itemTypes.${line.type}`)} action={line.type === 'collectible' && album} />
     }
@@ -57,9 +58,9 @@ export const InventoryLine = memo(function InventoryLine({ line }: { line: Line 
     case 'tiles':
       // Keyed by place, so that the list can reuse a line for other stacks.
       return (
-        <View style={styles.tiles}>
-          {Array.from({ length: TILES_PER_LINE }, (_, place) => (
-            <View key={place} style={styles.place}>
+        <View style={[styles.tiles, !isCramped && styles.pair]}>
+          {Array.from({ length: isCramped ? line.stacks.length : TILES_PER_LINE }, (_, place) => (
+            <View key={place} style={[styles.place, !isCramped && styles.half]}>
               {line.stacks[place] && <StackTile stack={line.stacks[place]} />}
             </View>
           ))}
@@ -69,6 +70,8 @@ export const InventoryLine = memo(function InventoryLine({ line }: { line: Line 
 })
 
 const useStyles = makeStyles(({ space }) => ({
-  tiles: { flexDirection: 'row', gap: space.md, paddingBottom: space.xs },
-  place: { flex: 1, flexDirection: 'row' },
+  pair: { flexDirection: 'row' },
+  half: { flex: 1 },
+  tiles: { gap: space.md, paddingBottom: space.xs },
+  place: { flexDirection: 'row' },
 }))

@@ -7,6 +7,7 @@ import { t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { useRead } from '../../state'
 import { makeStyles } from '../../theme'
+import { ProfileCodeButton } from '../till/ProfileCodeButton'
 import { FilterDialog } from './FilterDialog'
 import { InventoryLine } from './InventoryLine'
 import { useSeenOnLeaving } from './new-marks'
@@ -98,7 +99,7 @@ export function InventoryScreen(): ReactElement {
       action={
         <>
           <IconButton icon="archive" label={t('inventory.past.title')} onPress={() => go.to('PastItems')} />
-          <IconButton icon="maximize" label={t('inventory.myCode')} onPress={() => go.to('ProfileCode')} />
+          <ProfileCodeButton />
         </>
       }
     >

@@ -3,7 +3,7 @@ import type { ItemType } from '@stamp/core/rules/items'
 
 /** One line of the inventory's list. */
 export type Line =
-  | { kind: 'heading'; key: string; type: ItemType }
+  | { kind: 'heading'; key: string; type: ItemType; firstShopId?: string }
   | { kind: 'card'; key: string; book: StampBook; stacks: Stack[] }
   | { kind: 'tiles'; key: string; stacks: Stack[] }
 
@@ -20,7 +20,7 @@ export function toLines(stacks: readonly Stack[]): Line[] {
     // A stack whose place changed between two pages comes twice.
     if (placed.has(key)) continue
     placed.add(key)
-    if (stack.type !== shelf) lines.push({ kind: 'heading', key: stack.type, type: stack.type })
+    if (stack.type !== shelf) lines.push({ kind: 'heading', key: stack.type, type: stack.type, firstShopId: stack.merchantId ?? undefined })
     shelf = stack.type
 
     const book = stack.state === 'owned' ? stack.stampBook : undefined

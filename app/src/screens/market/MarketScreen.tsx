@@ -15,6 +15,7 @@ import {
   Text,
 } from '../../components'
 import { ItemTile } from '../../components/art'
+import { useFontScale } from '../../device/text-size'
 import { t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { useMe, usePagedRead } from '../../state'
@@ -57,7 +58,8 @@ function ListingTile({ listing }: { listing: Listing }): ReactElement {
 
 export function MarketScreen(): ReactElement {
   const styles = useStyles()
-  const { width, fontScale } = useWindowDimensions()
+  const { width } = useWindowDimensions()
+  const fontScale = useFontScale()
   const me = useMe()
   const [shelf, setShelf] = useState<Shelf>('all')
   const [{ type, rarity }, setFilters] = useState<{ type?: ItemType; rarity?: Rarity }>({})

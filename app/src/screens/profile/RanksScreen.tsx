@@ -30,11 +30,7 @@ function RankRow({ index, xp, myRank }: { index: number; xp: number; myRank: num
             ? describePerks(index, gained)
             : t('profile.samePerks')
       }
-      trailing={
-        <Text variant="label" tone={reached ? 'accent' : 'muted'}>
-          {t('common.xp', { amount: xp })}
-        </Text>
-      }
+      value={t('common.xp', { amount: xp })}
     />
   )
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Banner, Button, Card, Figure, Loaded, Row, Screen, Text, Tray } from '../../../components'
 import { Flame } from '../../../components/art'
-import { formatDistance, formatNumber, itemName, t } from '../../../i18n'
+import { formatDistance, formatNumber, itemName, t, zonePlace } from '../../../i18n'
 import { go } from '../../../navigation/go'
 import { useNow } from '../../../state'
 import { makeStyles } from '../../../theme'
@@ -13,7 +13,7 @@ import { ReminderRows } from '../reminder/ReminderRows'
 import { useSurroundings, type Shop } from '../surroundings'
 import { useHeldFreeze } from '../useHeldFreeze'
 import { WeekStrip } from '../WeekStrip'
-import { lostNotice, platformItem, timeUntil, zoneName } from '../words'
+import { lostNotice, platformItem, timeUntil } from '../words'
 import { BonusLadder } from './BonusLadder'
 import { Calendar } from './Calendar'
 import { NextRewards } from './NextRewards'
@@ -30,7 +30,7 @@ function StreakCard({ standing, shops }: { standing: Standing; shops: Shop[] }):
   const styles = useStyles()
   const now = useNow()
   const { streakDays: count, checkedInToday, endsAt, timeZone } = standing
-  const deadline = { span: timeUntil(endsAt, now), zone: zoneName(timeZone) }
+  const deadline = { span: timeUntil(endsAt, now), zone: zonePlace(timeZone) }
   return (
     <Card style={styles.card}>
       <View style={styles.head}>

@@ -1,15 +1,14 @@
 import type { PastCheckIn } from '@stamp/core/contract/check-in'
 import type { ReactElement } from 'react'
 import { Row } from '../../../components'
-import { formatDate, t } from '../../../i18n'
+import { formatDate, t, zonePlace } from '../../../i18n'
 import { go } from '../../../navigation/go'
-import { zoneName } from '../words'
 
 /** One check-in, on the shop's own clock. */
 export function VisitRow({ visit, dated }: { visit: PastCheckIn; dated?: boolean }): ReactElement {
   const { branchName: branch, localTime, day, merchantId } = visit
   const time = formatDate(localTime, dated ? 'dayAndTime' : 'time')
-  const where = t('checkIn.streak.visit', { branch, time, zone: zoneName(visit.timeZone) })
+  const where = t('checkIn.streak.visit', { branch, time, zone: zonePlace(visit.timeZone) })
   const why = localTime.startsWith(day)
     ? ''
     : `\n${t('checkIn.streak.countedLater', { date: formatDate(localTime, 'day') })}`
