@@ -45,7 +45,7 @@ export function layoutFaults(): string[] {
       range.setStart(node, index)
       range.setEnd(node, index + word.length)
       const lines = new Set([...range.getClientRects()].map((piece) => piece.top))
- if (word.length <= LONGEST_WORD && lines.size > 1) faults.add(`Word split: ${word}`)
+      if (word.length <= LONGEST_WORD && lines.size > 1) faults.add(`Word split: ${word}`)
     }
     checkEdges(element)
   }

@@ -40,7 +40,11 @@ interface ScreenProps {
 /** A title's average letter, as a share of its font size. */
 const LETTER_WIDTH = 0.56
 
-function Header({ title = '', action, onBack }: Pick<ScreenProps, 'title' | 'action' | 'onBack'>): ReactElement {
+function Header({
+  title = '',
+  action,
+  onBack,
+}: Pick<ScreenProps, 'title' | 'action' | 'onBack'>): ReactElement {
   const styles = useStyles()
   const { size, space, type } = useTheme()
   const buttons = [onBack, action].filter(Boolean).length

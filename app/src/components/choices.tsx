@@ -93,7 +93,11 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isCramped ? styles.ownWidth : styles.equalWidth, chosen && styles.chosenSegment]}
+            style={[
+              styles.segment,
+              isCramped ? styles.ownWidth : styles.equalWidth,
+              chosen && styles.chosenSegment,
+            ]}
           >
             <Text
               variant={options.length > 3 ? 'label' : 'strong'}

@@ -36,7 +36,11 @@ export const InventoryLine = memo(function InventoryLine({ line }: { line: Line 
   switch (line.kind) {
     case 'heading': {
       const album = (
-        <Pill icon="book-open" label={t('inventory.album.title')} onPress={() => go.to('Album', { merchantId: line.firstShopId })} />
+        <Pill
+          icon="book-open"
+          label={t('inventory.album.title')}
+          onPress={() => go.to('Album', { merchantId: line.firstShopId })}
+        />
       )
       return <Section title={t(`itemTypes.${line.type}`)} action={line.type === 'collectible' && album} />
     }

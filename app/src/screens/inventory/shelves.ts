@@ -20,7 +20,13 @@ export function toLines(stacks: readonly Stack[]): Line[] {
     // A stack whose place changed between two pages comes twice.
     if (placed.has(key)) continue
     placed.add(key)
-    if (stack.type !== shelf) lines.push({ kind: 'heading', key: stack.type, type: stack.type, firstShopId: stack.merchantId ?? undefined })
+    if (stack.type !== shelf)
+      lines.push({
+        kind: 'heading',
+        key: stack.type,
+        type: stack.type,
+        firstShopId: stack.merchantId ?? undefined,
+      })
     shelf = stack.type
 
     const book = stack.state === 'owned' ? stack.stampBook : undefined

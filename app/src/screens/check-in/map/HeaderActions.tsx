@@ -24,4 +24,3 @@ export function HeaderActions({ today }: { today: Standing | undefined }): React
     </>
   )
 }
-
