@@ -1,23 +1,18 @@
 import { fileURLToPath } from 'node:url'
 import { AxeBuilder } from '@axe-core/playwright'
-import { chromium, type Browser, type Locator, type Page } from 'playwright-core'
+import type { Browser, Locator, Page } from 'playwright-core'
 import { afterAll, afterEach, expect } from 'vitest'
-import { findChromium } from '../../scripts/chromium'
 import { WEB_DIR } from '../../server/src/paths'
 import type { StandInOptions } from '../../server/src/stand-in/start'
 import { useWorld } from '../../server/test/support/world'
+import { launchChromium } from './launch'
 import { openPhone, type Holder, type PhoneOptions } from './phone'
 
 const SCREENSHOTS_DIR = fileURLToPath(new URL('../../screenshots', import.meta.url))
 
 function launch(camera: string | undefined): Promise<Browser> {
   const fakeCamera = ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${camera}`]
-  // No name resolves, so a stray request is recorded as a fault and goes nowhere.
-  const noOtherHosts = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'
-  return chromium.launch({
-    executablePath: findChromium(),
-    args: [noOtherHosts, ...(camera ? fakeCamera : [])],
-  })
+  return launchChromium(camera ? fakeCamera : [])
 }
 
 /**
