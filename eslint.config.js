@@ -67,7 +67,7 @@ export default defineConfig(
         'error',
         {
           name: 'react-native',
-          importNames: ['Text', 'Button', 'Alert'],
+          importNames: ['Text', 'Button', 'Alert', 'Modal'],
           message: 'Use the house component from app/src/components.',
         },
       ],

@@ -5,7 +5,7 @@ import { Button, Loaded, Text } from '../src/components'
 import { accountFile, act, refreshReads, useRead } from '../src/state'
 import { readAccountTexts, wipeAccountStorage } from '../src/state/account-storage'
 import { closeOfflineCache, openOfflineCache, saveAnswer, savedAnswer } from '../src/state/offline-cache'
-import { FocusContext } from '../src/state/visibility'
+import { Focus } from '../src/state/visibility'
 import { ME, refusal, renderScreen } from './support'
 
 function Handle() {
@@ -43,9 +43,9 @@ describe('a read', () => {
   test('waits while its screen is covered, then refreshes once over what it had', async () => {
     let handle = 'before'
     const under = (focused: boolean) => (
-      <FocusContext value={focused}>
+      <Focus value={focused}>
         <Handle />
-      </FocusContext>
+      </Focus>
     )
     const { sent, rerender } = renderScreen(under(true), { 'GET /me': () => ({ ...ME, handle }) })
     await screen.findByText('before')

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { BesideKeyboard } from '../device/keyboard'
 import { t } from '../i18n'
 import { makeStyles } from '../theme'
 import { IconButton } from './IconButton'
+import { Layer } from './Layer'
 import { Text } from './Text'
 import { ToastHost } from './ToastHost'
 
@@ -20,13 +21,7 @@ export function DialogFrame({ title, onClose, children, footer }: DialogProps): 
   const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <BesideKeyboard style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
@@ -43,7 +38,7 @@ export function DialogFrame({ title, onClose, children, footer }: DialogProps): 
         </View>
       </BesideKeyboard>
       <ToastHost />
-    </Modal>
+    </Layer>
   )
 }
 

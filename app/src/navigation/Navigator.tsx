@@ -6,7 +6,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { createElement, useMemo, useState, type ReactElement } from 'react'
+import { createElement, memo, useMemo, useState, type ReactElement } from 'react'
 import { InTabsContext } from '../components/insets'
 import { t } from '../i18n'
 import { usePreferences } from '../state'
@@ -36,7 +36,7 @@ function Tabs(): ReactElement {
   )
 }
 
-export function Navigator({ onReady }: { onReady: () => void }): ReactElement {
+export const Navigator = memo(function Navigator({ onReady }: { onReady: () => void }): ReactElement {
   const { name, color } = useTheme()
   const { language } = usePreferences()
   const [ready, setReady] = useState(false)
@@ -64,4 +64,4 @@ export function Navigator({ onReady }: { onReady: () => void }): ReactElement {
       {ready && OVERLAYS.map((overlay, index) => createElement(overlay(), { key: `${index} ${language}` }))}
     </NavigationContainer>
   )
-}
+})

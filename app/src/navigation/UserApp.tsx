@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import { useCallback, useEffect, useState, type ReactElement } from 'react'
 import { Button, Screen } from '../components'
 import { Unloaded } from '../components/Loaded'
 import { t } from '../i18n'
@@ -14,6 +14,7 @@ import { Navigator } from './Navigator'
 function Account(): ReactElement {
   const me = useRead('GET /me')
   const [opensShop, setOpensShop] = useState(false)
+  const openFirstScreen = useCallback(() => opensShop && go.to('ShopSetup'), [opensShop])
 
   if (!me.data && !me.error) return <Splash />
   if (!me.data) {
@@ -26,7 +27,7 @@ function Account(): ReactElement {
   return (
     <MeContext value={me.data}>
       {me.data.onboarded ? (
-        <Navigator onReady={() => opensShop && go.to('ShopSetup')} />
+        <Navigator onReady={openFirstScreen} />
       ) : (
         <Onboarding onChooseRole={(role) => setOpensShop(role === 'merchant')} />
       )}

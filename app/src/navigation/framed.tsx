@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native'
-import { createElement, type ReactElement } from 'react'
+import { createElement, useMemo, type ReactElement } from 'react'
 import { ErrorBoundary } from '../components/ErrorBoundary'
 import { usePreferences } from '../state'
-import { FocusContext } from '../state/visibility'
+import { Focus } from '../state/visibility'
 import type { ScreenEntry } from './area'
 
 type RouteProps = { route: { params?: object } }
@@ -12,10 +12,11 @@ export function framed(entry: ScreenEntry<object>): (props: RouteProps) => React
   return function FramedScreen({ route }: RouteProps): ReactElement {
     const focused = useIsFocused()
     const { language } = usePreferences()
+    const screen = useMemo(() => createElement(entry.screen(), route.params), [route.params])
     return (
-      <FocusContext value={focused}>
-        <ErrorBoundary key={language}>{createElement(entry.screen(), route.params)}</ErrorBoundary>
-      </FocusContext>
+      <Focus value={focused}>
+        <ErrorBoundary key={language}>{screen}</ErrorBoundary>
+      </Focus>
     )
   }
 }

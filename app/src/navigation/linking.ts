@@ -1,7 +1,6 @@
 import type { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
 import { launchLink } from '../device/links'
-import { serverUrl } from '../state'
 import { SCREENS } from './areas'
 import { isTab } from './go'
 
@@ -13,7 +12,8 @@ function pathsOf(tabs: boolean): Record<string, string> {
 }
 
 export const linking: LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }> = {
-  prefixes: [createURL('/'), 'loyaltystamp://', serverUrl('/')],
+  // A phone hands over only the web addresses that the app claims, whose host need not be the API's.
+  prefixes: [createURL('/'), 'loyaltystamp://', 'https://*'],
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(true) }, ...pathsOf(false) } },
   getInitialURL: launchLink,
 }

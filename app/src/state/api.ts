@@ -7,16 +7,22 @@ export interface Page<Item = unknown> {
   next?: string
 }
 
-/** An answer or a failure, with the epoch in which it was asked for. */
-export interface Dated<Body> {
-  body: Body
-  epoch: number
+/** The reads asked for in the latest epoch. Kept apart from the answers, so that an unchanged one draws nothing. */
+let asked = { epoch: 0, cacheKeys: new Set<string | undefined>() }
+
+export function askedIn(epoch: number): Set<string | undefined> {
+  if (asked.epoch !== epoch) asked = { epoch, cacheKeys: new Set() }
+  return asked.cacheKeys
 }
 
-const baseQuery: BaseQueryFn<Call, Dated<unknown>, Dated<Failure>> = async (call, store) => {
-  const { epoch } = statusIn(store)
-  const outcome = await request(store, call)
-  return outcome.ok ? { data: { body: outcome.data, epoch } } : { error: { body: outcome, epoch } }
+const baseQuery: BaseQueryFn<Call & { cursor?: string }, unknown, Failure> = async (
+  { route, input, cursor },
+  store,
+) => {
+  // A further page makes the earlier ones no fresher.
+  if (!cursor) askedIn(statusIn(store).epoch).add(store.queryCacheKey)
+  const outcome = await request(store, { route, input: cursor ? { ...input, cursor } : input })
+  return outcome.ok ? { data: outcome.data } : { error: outcome }
 }
 
 /** Two endpoints serve every read; the contract's types are applied by the hooks in `reads.ts`. */
@@ -24,13 +30,10 @@ export const api = createApi({
   baseQuery,
   keepUnusedDataFor: 600,
   endpoints: (build) => ({
-    read: build.query<Dated<unknown>, Call>({ query: (call) => call }),
-    pages: build.infiniteQuery<Dated<Page>, Call, string>({
-      infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (last) => last.body.next },
-      query: ({ queryArg: { route, input }, pageParam }) => ({
-        route,
-        input: { ...input, cursor: pageParam || undefined },
-      }),
+    read: build.query<unknown, Call>({ query: (call) => call }),
+    pages: build.infiniteQuery<Page, Call, string>({
+      infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (last) => last.next },
+      query: ({ queryArg, pageParam }) => ({ ...queryArg, cursor: pageParam }),
     }),
   }),
 })

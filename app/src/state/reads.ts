@@ -1,21 +1,19 @@
 import { skipToken } from '@reduxjs/toolkit/query/react'
 import type { InputOf, OutputOf, ReadKey, RouteKey } from '@stamp/core/contract/index'
 import { useEffect, useEffectEvent, useMemo } from 'react'
-import { api, type Dated, type Page } from './api'
+import { api, type Page } from './api'
+import { useKeptFresh } from './freshness'
 import { saveAnswer, savedAnswer } from './offline-cache'
 import { isUnanswered, type Failure, type Outcome } from './outcome'
-import { request } from './request'
-import { store, useStatus } from './store'
-import { useIsVisible } from './visibility'
-
-/** Other people's changes send no signal, so an answer this old is read again when its screen returns. */
-const FRESH_FOR_MS = 20_000
+import { request, type Call } from './request'
+import { store } from './store'
 
 export interface Read<Data> {
   /** The newest answer for this input, or the one saved for offline use. */
   data: Data | undefined
   /** Why the last try failed. `data` may still hold an earlier answer. */
   error: Failure | undefined
+  /** A first answer, a retry or a further page is on its way. A refresh behind an answer does not count. */
   fetching: boolean
   refetch: () => Promise<unknown>
 }
@@ -40,78 +38,62 @@ export type InputArgs<Key extends RouteKey, Extra, Options> =
 
 type PagedKey = { [Key in ReadKey]: OutputOf<Key> extends Page ? Key : never }[ReadKey]
 
-interface Query {
-  isFetching: boolean
-  isUninitialized: boolean
-  startedTimeStamp?: number
-  error?: unknown
-  refetch: () => PromiseLike<unknown>
+interface Shown<Data> {
+  current: Data | undefined
+  /** `current`, or else the answer for an earlier input. */
+  latest: Data | undefined
+  error: Failure | undefined
+  fetching: boolean
 }
 
-/** What plain and paged reads share: staying fresh while seen, and the copy for offline use. */
-function useFreshRead<Data>(
-  route: ReadKey,
-  input: object | null,
-  query: Query,
-  answer: Dated<Data> | undefined,
-  previous: Data | undefined,
+/** All that a screen draws of a cached read, so that nothing else about it draws the screen again. */
+function shownOf<Data>(query: {
+  currentData?: Data
+  data?: Data
+  error?: unknown
+  isFetching: boolean
+  isFetchingNextPage?: boolean
+}): Shown<Data> {
+  const { currentData: current, data: latest, error, isFetching, isFetchingNextPage = false } = query
+  const isWaitedFor = current === undefined || error !== undefined || isFetchingNextPage
+  return { current, latest, error: error as Failure | undefined, fetching: isFetching && isWaitedFor }
+}
+
+/** What plain and paged reads share: what a refusal hides, and the copy for offline use. */
+function useSavedRead<Data>(
+  call: Call<ReadKey> | null,
+  { current, latest, error, fetching, refetch }: Shown<Data> & { refetch: () => PromiseLike<unknown> },
+  options: ReadOptions | undefined,
 ): Read<Data> {
-  const { isFetching, isUninitialized, refetch } = query
-  const failed = query.error as Dated<Failure> | undefined
-  const visible = useIsVisible()
-  const askedIn = (failed ?? answer)?.epoch
-  const isStale = useStatus((status) => visible && askedIn !== undefined && askedIn < status.epoch)
-  const isIdle = !isFetching && !isUninitialized
-
-  useEffect(() => {
-    if (isStale && isIdle) void refetch()
-  }, [isStale, isIdle, askedIn, refetch])
-
-  const refreshIfOld = useEffectEvent(() => {
-    if (isIdle && (failed || Date.now() - (query.startedTimeStamp ?? 0) > FRESH_FOR_MS)) void refetch()
-  })
-  const inputText = JSON.stringify(input)
-  useEffect(() => {
-    if (visible) refreshIfOld()
-  }, [visible, inputText])
-
   // Once the server has refused a read, an earlier answer is no longer true.
-  const isRefused =
-    failed !== undefined && !isUnanswered(failed.body) && failed.body.code !== 'too-many-requests'
-  const body = isRefused ? undefined : answer?.body
-  const save = useEffectEvent(() => input && saveAnswer(route, input, body))
+  const isRefused = error !== undefined && !isUnanswered(error) && error.code !== 'too-many-requests'
+  const body = isRefused ? undefined : current
+  const save = useEffectEvent(() => call && saveAnswer(call.route, call.input, body))
   useEffect(() => {
     if (body !== undefined || isRefused) save()
   }, [body, isRefused])
 
-  const standIn =
-    input && !isRefused
-      ? ((savedAnswer(route, input) as Data | undefined) ?? (failed ? undefined : previous))
-      : undefined
-  return {
-    data: body ?? standIn,
-    error: failed?.body,
-    fetching: isFetching,
-    refetch: async () => (isUninitialized ? undefined : refetch()),
+  function standIn(): Data | undefined {
+    if (!call || isRefused) return undefined
+    const previous = options?.keepPrevious && !error ? latest : undefined
+    return (savedAnswer(call.route, call.input) as Data | undefined) ?? previous
   }
+  return { data: body ?? standIn(), error, fetching, refetch: async () => call && refetch() }
 }
 
 /** Reads a route and keeps it fresh while its screen is seen. A null input waits. */
 export function useRead<Key extends ReadKey>(
   route: Key,
-  ...[given, options]: InputArgs<Key, null, ReadOptions>
+  ...[input, options]: InputArgs<Key, null, ReadOptions>
 ): Read<OutputOf<Key>> {
-  const input = given === null ? null : (given ?? {})
-  const query = api.useReadQuery(input ? { route, input } : skipToken)
-  const previous = options?.keepPrevious ? query.data?.body : undefined
-  return useFreshRead(route, input, query, query.currentData, previous) as Read<OutputOf<Key>>
+  const call = input === null ? null : { route, input: input ?? {} }
+  const query = api.useReadQuery(call ?? skipToken, { selectFromResult: shownOf })
+  useKeptFresh('read', call, query.refetch)
+  return useSavedRead(call, query, options) as Read<OutputOf<Key>>
 }
 
-function joinPages(pages: Dated<Page>[] | undefined): Dated<Page> | undefined {
-  const [first] = pages ?? []
-  if (!pages || !first) return undefined
-  const items = pages.flatMap((page) => page.body.items)
-  return { epoch: first.epoch, body: { ...first.body, items, next: pages.at(-1)?.body.next } }
+function joinPages(pages: Page[] | undefined): Page | undefined {
+  return pages && { ...pages[0], items: pages.flatMap((page) => page.items), next: pages.at(-1)?.next }
 }
 
 const NO_ITEMS: never[] = []
@@ -119,21 +101,22 @@ const NO_ITEMS: never[] = []
 /** `useRead` for an `{ items, next }` list that takes a `cursor`. */
 export function usePagedRead<Key extends PagedKey>(
   route: Key,
-  ...[given, options]: InputArgs<Key, null, ReadOptions>
+  ...[input, options]: InputArgs<Key, null, ReadOptions>
 ): PagedRead<Extract<OutputOf<Key>, Page>> {
-  const input = given === null ? null : (given ?? {})
-  const query = api.usePagesInfiniteQuery(input ? { route, input } : skipToken)
-  const pages = query.data?.pages
-  const joined = useMemo(() => joinPages(pages), [pages])
-  const previous = options?.keepPrevious ? joined?.body : undefined
-  const read = useFreshRead(route, input, query, query.currentData && joined, previous)
-  const hasMore = query.currentData !== undefined && query.hasNextPage
+  const call = input === null ? null : { route, input: input ?? {} }
+  const query = api.usePagesInfiniteQuery(call ?? skipToken, { selectFromResult: shownOf<{ pages: Page[] }> })
+  useKeptFresh('pages', call, query.refetch)
+  const pages = query.latest?.pages
+  const latest = useMemo(() => joinPages(pages), [pages])
+  const current = query.current && latest
+  const read = useSavedRead(call, { ...query, current, latest }, options)
+  const hasMore = Boolean(current?.next)
   return {
     ...read,
     items: read.data?.items ?? NO_ITEMS,
     hasMore,
     loadMore: () => {
-      if (hasMore && !query.isFetching) void query.fetchNextPage()
+      if (hasMore) void query.fetchNextPage()
     },
   } as PagedRead<Extract<OutputOf<Key>, Page>>
 }

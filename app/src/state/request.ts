@@ -8,8 +8,8 @@ import { clockRead, serverReached, sessionRefused, type Status } from './status'
 const TIMEOUT_MS = 15_000
 const UPLOAD_TIMEOUT_MS = 60_000
 
-export interface Call {
-  route: RouteKey
+export interface Call<Key extends RouteKey = RouteKey> {
+  route: Key
   input: object
   idempotencyKey?: string
   picture?: Uint8Array<ArrayBuffer>

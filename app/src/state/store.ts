@@ -5,7 +5,9 @@ import { statusSlice, type Status } from './status'
 
 export const store = configureStore({
   reducer: { status: statusSlice.reducer, [api.reducerPath]: api.reducer },
-  middleware: (defaults) => defaults().concat(api.middleware),
+  // These development checks walk every cached answer on every action, which a phone feels.
+  middleware: (defaults) =>
+    defaults({ immutableCheck: false, serializableCheck: false }).concat(api.middleware),
 })
 
 export function currentStatus(): Status {

@@ -16,6 +16,7 @@ export const HAS_MAP: boolean =
 const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180
 const CENTRE = { x: 0.5, y: 0.5 }
 const DRAWING_MS = 600
+const PADDING_MS = 80
 
 function coordinate({ lat, lng }: Camera['centre']): LatLng {
   return { latitude: lat, longitude: lng }
@@ -25,6 +26,12 @@ function region({ centre, radiusM }: Camera): Region {
   const latitudeDelta = (2 * radiusM) / METRES_PER_DEGREE
   const longitudeDelta = Math.min(180, latitudeDelta / Math.cos((centre.lat * Math.PI) / 180))
   return { ...coordinate(centre), latitudeDelta, longitudeDelta }
+}
+
+/** Android runs a command before the props of the same frame, and new padding stops a moving camera. */
+function afterPadding(move: () => void): () => void {
+  const timer = setTimeout(move, PADDING_MS)
+  return () => clearTimeout(timer)
 }
 
 /** Android redraws a tracked marker on every frame, so tracking stops once the view has been drawn. */
@@ -60,12 +67,12 @@ export function MapCanvas({ camera, me, markers, reveal, inset, onPress }: MapCa
 
   const { lat, lng } = reveal ?? {}
   useEffect(() => {
-    if (lat !== undefined && lng !== undefined)
-      map.current?.animateCamera({ center: coordinate({ lat, lng }) })
+    if (lat === undefined || lng === undefined) return
+    return afterPadding(() => map.current?.animateCamera({ center: coordinate({ lat, lng }) }))
   }, [lat, lng])
 
   useEffect(() => {
-    if (isReady) map.current?.animateToRegion(region(camera))
+    if (isReady) return afterPadding(() => map.current?.animateToRegion(region(camera)))
   }, [camera, isReady])
 
   return (

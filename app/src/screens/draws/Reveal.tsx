@@ -1,9 +1,9 @@
 import type { Draw } from '@stamp/core/contract/draws'
 import { rarityLevel } from '@stamp/core/rules/items'
 import type { ReactElement, ReactNode } from 'react'
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Button, IconButton, Text, Touchable } from '../../components'
+import { Button, IconButton, Layer, Text, Touchable } from '../../components'
 import { ItemArt } from '../../components/art'
 import { Confetti, PopIn, Rays } from '../../components/motion'
 import { itemName, t } from '../../i18n'
@@ -108,17 +108,11 @@ function Performance({ draw, caption, children, next, onClose }: RevealProps): R
 export function Reveal(props: RevealProps): ReactElement {
   const styles = useStyles()
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={itemName(props.draw.from)}
-      onRequestClose={props.onClose}
-    >
+    <Layer label={itemName(props.draw.from)} onClose={props.onClose}>
       <View style={styles.page}>
         <Performance key={props.draw.id} {...props} />
       </View>
-    </Modal>
+    </Layer>
   )
 }
 

@@ -9,6 +9,7 @@ import { useSocket } from '../../state/socket'
 import { store } from '../../state/store'
 
 const ROUTE = 'GET /party/feed'
+const CALL = { route: ROUTE, input: {} } as const
 const ANSWER_WITHIN_MS = 15_000
 
 interface LiveFeed {
@@ -19,10 +20,12 @@ interface LiveFeed {
 /** Edits the pages already read, newest first. The next read over REST replaces them. */
 function editPages(edit: (pages: FeedEvent[][]) => void): void {
   store.dispatch(
-    api.util.updateQueryData('pages', { route: ROUTE, input: {} }, ({ pages }) =>
-      edit(pages.map((page) => page.body.items as FeedEvent[])),
+    api.util.updateQueryData('pages', CALL, ({ pages }) =>
+      edit(pages.map((page) => page.items as FeedEvent[])),
     ),
   )
+  // A read under way may have started before this news, and would overwrite it.
+  if (api.endpoints.pages.select(CALL)(store.getState()).isLoading) refreshReads()
 }
 
 /** The party's feed, kept up to date by the socket. After a dropped connection it is read again like every read. */
@@ -30,23 +33,18 @@ export function useLiveFeed(): LiveFeed {
   const socket = useSocket()
   const feed = usePagedRead(ROUTE)
 
-  const apply = useEffectEvent((edit: (pages: FeedEvent[][]) => void) => {
-    editPages(edit)
-    // A read under way may have started before this news, and would overwrite it.
-    if (feed.fetching) refreshReads()
-  })
   const catchUp = useEffectEvent(() => void feed.refetch())
 
   useEffect(() => {
     const onNew: ServerEvents['feed:new'] = (event) =>
-      apply((pages) => {
+      editPages((pages) => {
         if (pages.flat().some(({ id }) => id === event.id)) return
         pages[0]?.push(event)
         // Events from another server can arrive out of order.
         pages[0]?.sort((a, b) => (a.id < b.id ? 1 : -1))
       })
     const onReaction: ServerEvents['feed:reaction'] = ({ eventId, userId, emoji }) =>
-      apply((pages) => {
+      editPages((pages) => {
         const event = pages.flat().find(({ id }) => id === eventId)
         if (event) event.reactions = withReaction(event.reactions, userId, emoji)
       })

@@ -1,14 +1,14 @@
 import { rankForXp } from '@stamp/core/rules/ranks'
 import { LinearGradient } from 'expo-linear-gradient'
 import { useEffect, useState, type ReactElement } from 'react'
-import { AccessibilityInfo, Modal, View } from 'react-native'
-import { Button, Card, Screen, Text } from '../../../components'
+import { AccessibilityInfo, View } from 'react-native'
+import { Button, Card, Layer, Screen, Text } from '../../../components'
 import { Flame } from '../../../components/art'
 import { InTabsContext } from '../../../components/insets'
 import { Confetti, PopIn, Rays } from '../../../components/motion'
 import { haptic } from '../../../device/haptics'
 import { t } from '../../../i18n'
-import { FocusContext } from '../../../state/visibility'
+import { Focus } from '../../../state/visibility'
 import { makeStyles, useTheme, withAlpha } from '../../../theme'
 import type { Success } from '../useCheckIn'
 import { WeekStrip } from '../WeekStrip'
@@ -45,17 +45,11 @@ export function Moment({ result, shopName, onClose }: Success & { onClose: () =>
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={summary}
-      onRequestClose={onClose}
-    >
+    <Layer label={summary} onClose={onClose}>
       <View style={styles.page} onStartShouldSetResponderCapture={skip}>
         <View style={styles.column}>
           <InTabsContext value={false}>
-            <FocusContext value={!isSkipped}>
+            <Focus value={!isSkipped}>
               <Screen footer={<Button label={t('checkIn.moment.done')} onPress={onClose} />}>
                 <View style={[styles.hero, isSpecial && styles.shortHero]}>
                   <Rays size={isSpecial ? 280 : 380} hue="flame" />
@@ -83,11 +77,11 @@ export function Moment({ result, shopName, onClose }: Success & { onClose: () =>
                 <XpCard result={result} />
                 <Gains result={result} rankedUp={rankedUp} onLeave={onClose} />
               </Screen>
-            </FocusContext>
+            </Focus>
           </InTabsContext>
         </View>
       </View>
-    </Modal>
+    </Layer>
   )
 }
 
