@@ -14,13 +14,15 @@ const permissionTexts = {
     NSLocationWhenInUseUsageDescription:
       'Your location shows the shops near you and confirms that you are at one when you check in. We keep the shop you visited, never your position.',
     NSCameraUsageDescription: 'The camera scans and photographs coupon and customer codes at the till.',
-    NSPhotoLibraryUsageDescription: 'Choose a picture for your shop’s logo or for an item that you create.',
+    NSPhotoLibraryUsageDescription:
+      'Choose a picture for your shop’s logo or an item, or a picture of a code to read at the till.',
   },
   es: {
     NSLocationWhenInUseUsageDescription:
       'Tu ubicación muestra las tiendas cercanas y confirma que estás en una al registrar tu visita. Guardamos la tienda que visitaste, nunca tu posición.',
     NSCameraUsageDescription: 'La cámara escanea y fotografía códigos de cupones y de clientes en la caja.',
-    NSPhotoLibraryUsageDescription: 'Elige una imagen para el logo de tu tienda o para un objeto que crees.',
+    NSPhotoLibraryUsageDescription:
+      'Elige una imagen para el logo de tu tienda o para un objeto, o la imagen de un código para leerlo en la caja.',
   },
 }
 

@@ -43,3 +43,14 @@ jest.mock('react-native-maps', () => {
   }
   return { __esModule: true, default: MapView, Marker: 'Marker', Circle: 'Circle' }
 })
+
+// Of `Intl`, Hermes has only Collator, DateTimeFormat and NumberFormat.
+for (const missing of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+])
+  Reflect.deleteProperty(Intl, missing)
