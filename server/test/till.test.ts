@@ -320,3 +320,12 @@ describe('the log', () => {
     await expect(read({ day: '2027-02-30' })).rejects.toThrow('400')
   })
 })
+
+test("a till that has guessed too often is let back in when the stand-in's clock passes the minute", async () => {
+  const { till, player } = await counter()
+  for (let tries = 0; tries < TILL.failedLookUpsPerMinute; tries += 1) await till.lookUp('RG00000000')
+  const code = await profileCodeOf(player)
+  expect((await till.lookUp(code)).status).toBe(429)
+  await world.advance(MINUTE_MS)
+  expect((await till.lookUp(code)).status).toBe(200)
+})

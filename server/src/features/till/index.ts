@@ -65,6 +65,7 @@ export const till: Feature = {
     tx.write(forgetProfileCodes(sql`WHERE user_id = ${player.id}`))
   },
   async sweep({ db }, now) {
+    await db.rows(sql`DELETE FROM pairing_codes WHERE expires_at <= ${now}`)
     // Kept a while past their end, so that a till can still say why one does not work.
     await db.rows(forgetProfileCodes(sql`WHERE expires_at < ${laterBy(now, -PROFILE_CODE.lifeMs)}`))
   },

@@ -5,15 +5,15 @@ import { STAFF_TYPES } from '@stamp/core/rules/till'
 import { z } from 'zod'
 import { readCursor, toPage } from '../../db/paging'
 import { NO_SQL, sql, type Sql } from '../../db/sql'
-import { ITEM_SUMMARY_COLUMNS } from '../../economy/templates'
+import { isCurrent, ITEM_SUMMARY_COLUMNS } from '../../economy/templates'
 import type { TillCaller } from '../../http/callers'
 import type { Handler } from '../../http/feature'
 import { ownBranch } from './branches'
 
 function selectGrantable(till: TillCaller, now: Date): Sql {
   return sql`SELECT ${ITEM_SUMMARY_COLUMNS} FROM templates t JOIN merchants m ON m.id = t.merchant_id
-    WHERE t.merchant_id = ${till.merchantId} AND t.retired_at IS NULL
-      AND (t.expires_at IS NULL OR t.expires_at > ${now}) AND (t.supply IS NULL OR t.issued < t.supply)
+    WHERE t.merchant_id = ${till.merchantId} AND ${isCurrent(now)}
+      AND (t.supply IS NULL OR t.issued < t.supply)
       ${till.deviceId ? sql`AND (t.staff_can_grant OR t.type = ANY(${STAFF_TYPES}::text[]))` : NO_SQL}`
 }
 
