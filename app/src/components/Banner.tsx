@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
+import { useFontScale } from '../device/text-size'
 import { makeStyles, type Tone } from '../theme'
 import { Button } from './Button'
 import { Icon, type IconName } from './Icon'
@@ -19,12 +20,19 @@ interface BannerProps {
   action?: Offer
 }
 
+/** An action that does not fit beside this much of the message goes below it. */
+const MESSAGE_WIDTH = 210
+
 export function Banner({ message, icon, tone = 'accent', action }: BannerProps): ReactElement {
   const styles = useStyles()
+  const flexBasis = MESSAGE_WIDTH * useFontScale()
   const isError = tone === 'error'
   return (
     <View style={[styles.banner, styles[tone]]}>
-      <View style={styles.message} {...(isError && { role: 'alert', 'aria-live': 'assertive' })}>
+      <View
+        style={[styles.message, { flexBasis }]}
+        {...(isError && { role: 'alert', 'aria-live': 'assertive' })}
+      >
         <Icon name={icon ?? (isError ? 'alert-circle' : 'info')} size={18} tone={tone} />
         <Text style={styles.text}>{message}</Text>
       </View>
@@ -49,7 +57,6 @@ const useStyles = makeStyles(({ color, radius, space }) => ({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 210,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -32,7 +32,7 @@ export function Pill({
       {...(spokenLabel && !onPress && { accessible: true, role: 'img', 'aria-label': spokenLabel })}
     >
       {leading ?? (icon && <Icon name={icon} size={14} tone={tone} />)}
-      <Text variant="strong" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="strong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.6} style={styles.label}>
         {label}
       </Text>
     </View>

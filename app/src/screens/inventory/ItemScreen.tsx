@@ -96,7 +96,7 @@ export function ItemScreen({ itemId }: { itemId: string }): ReactElement {
   const item = read.data
   const report = item?.merchantId && (
     <IconButton
-      icon="alert-octagon"
+      icon="alert-triangle"
       label={t('inventory.item.report')}
       onPress={() => go.to('Report', { targetKind: 'item', targetId: item.templateId, name: item.name })}
     />

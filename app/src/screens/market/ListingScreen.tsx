@@ -58,7 +58,7 @@ function Reports({ listing: { item, sellerId, sellerHandle } }: { listing: Listi
     <Tray>
       {item.merchantId && (
         <Row
-          icon="alert-octagon"
+          icon="alert-triangle"
           tone="muted"
           title={t('market.reportItem')}
           onPress={() =>
@@ -67,7 +67,7 @@ function Reports({ listing: { item, sellerId, sellerHandle } }: { listing: Listi
         />
       )}
       <Row
-        icon="alert-octagon"
+        icon="alert-triangle"
         tone="muted"
         title={t('market.reportSeller')}
         onPress={() => go.to('Report', { targetKind: 'user', targetId: sellerId, name: sellerHandle })}

@@ -19,7 +19,7 @@ function SafetyRows({ shop: { id, name } }: { shop: Merchant }): ReactElement {
   return (
     <Tray>
       <Row
-        icon="alert-octagon"
+        icon="alert-triangle"
         title={t('merchants.page.report')}
         onPress={() => go.to('Report', { targetKind: 'merchant', targetId: id, name })}
       />

@@ -14,7 +14,7 @@ function SafetyRows({ userId, name }: { userId: string; name: string }): ReactEl
   return (
     <Tray>
       <Row
-        icon="alert-octagon"
+        icon="alert-triangle"
         title={t('safety.report')}
         onPress={() => go.to('Report', { targetKind: 'user', targetId: userId, name })}
       />
