@@ -11,6 +11,8 @@ import { toast } from './toasts'
 
 /** After this long, the same input is a new wish rather than a retry. */
 const RETRY_WINDOW_MS = 10 * MINUTE_MS
+/** A POST so that the code stays out of addresses and logs. It changes nothing. */
+const ONLY_ASKS: WriteKey = 'POST /till/lookup'
 
 interface ActionOptions {
   /** No toast for any failure, or for these, because the caller shows them. */
@@ -49,7 +51,7 @@ function send(route: WriteKey, input: object, { picture, sameAs }: ActionOptions
     attempt.inFlight = undefined
     if (outcome.ok || !isUnanswered(outcome)) attempts.delete(name)
     // A refusal often means that the screen was out of date, and a timeout may hide a success.
-    if (outcome.ok || outcome.code !== 'offline') store.dispatch(wentStale())
+    if (route !== ONLY_ASKS && (outcome.ok || outcome.code !== 'offline')) store.dispatch(wentStale())
     return outcome
   }))
 }

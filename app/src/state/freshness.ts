@@ -18,6 +18,8 @@ function cacheKeyOf(endpointName: Endpoint, queryArgs: Call): string {
 export function useKeptFresh(endpoint: Endpoint, call: Call | null, refetch: () => unknown): void {
   const { isVisible, subscribe } = useVisibility()
   const cacheKey = call && cacheKeyOf(endpoint, call)
+  // No write changes the server's settings.
+  const isFixed = call?.route === 'GET /config'
 
   useEffect(() => {
     if (cacheKey === null) return
@@ -27,10 +29,11 @@ export function useKeptFresh(endpoint: Endpoint, call: Call | null, refetch: () 
       wasVisible = isVisible()
       const entry = store.getState().api.queries[cacheKey]
       if (!wasVisible || !entry?.startedTimeStamp || entry.status === QueryStatus.pending) return
+      if (isFixed && !entry.error) return
       const isOld = entry.error !== undefined || Date.now() - entry.startedTimeStamp > FRESH_FOR_MS
       if ((hasReturned && isOld) || !askedIn(currentStatus().epoch).has(cacheKey)) refetch()
     }
     check()
     return subscribe(check)
-  }, [cacheKey, isVisible, subscribe, refetch])
+  }, [cacheKey, isFixed, isVisible, subscribe, refetch])
 }

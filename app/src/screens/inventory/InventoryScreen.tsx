@@ -1,6 +1,6 @@
 import { ITEM_TYPES, type ItemType } from '@stamp/core/rules/items'
 import { LIMITS } from '@stamp/core/rules/limits'
-import { useEffect, useMemo, useState, type ReactElement } from 'react'
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Banner, ChipRow, EmptyState, IconButton, List, Screen, SearchField } from '../../components'
 import { t } from '../../i18n'
@@ -55,7 +55,8 @@ export function InventoryScreen(): ReactElement {
   const [filters, setFilters] = useState<Filters>({})
   const [filtering, setFiltering] = useState(false)
   const search = useSettled(typed).trim().slice(0, LIMITS.name) || undefined
-  const query = useMemo(() => ({ ...filters, type, search }), [filters, type, search])
+  // The chip answers first, and the list follows.
+  const query = useDeferredValue(useMemo(() => ({ ...filters, type, search }), [filters, type, search]))
   const stacks = useStacks(query)
   const lines = useMemo(() => toLines(stacks.items), [stacks.items])
   useSeenOnLeaving(stacks.items)
