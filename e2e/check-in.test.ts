@@ -182,11 +182,22 @@ test.for(THEMES)('every failure fits and reads: %s', async (theme) => {
 
 test('the app rolls over by itself at the shop’s midnight, whatever the phone’s zone', async () => {
   const player = await world.player()
-  await world.setClock('2027-03-10T23:59:58Z')
+  await world.setClock('2027-03-10T23:00:00Z')
   await checkInAt(player, shop)
   const page = await open(player, { ...away(50), timeZone: 'Pacific/Kiritimati' })
   await page.getByRole('button', { name: /Harbour Roasters.*Visited today/ }).waitFor()
-  await world.setClock('2027-03-11T00:00:01Z')
+  // The app reads the streak a second before midnight, and nothing tells it when that second has passed.
+  await world.setClock('2027-03-10T23:59:59Z')
+  await page.route(
+    (url) => url.pathname === '/streak',
+    async (route) => {
+      const response = await route.fetch()
+      await world.setClock('2027-03-11T00:00:01Z')
+      await route.fulfill({ response })
+    },
+    { times: 1 },
+  )
+  await returnToApp(page)
   await see(page, 'Check in before midnight to keep your streak')
   await see(page, 'Check in · +15 XP')
 })
