@@ -3,12 +3,14 @@ import { createContext, use } from 'react'
 import { io, type Socket } from 'socket.io-client'
 import { probeServer } from './connection'
 import { request, serverUrl } from './request'
-import { wentStale } from './status'
-import { store, watchStatus } from './store'
+import { wentStale, type Status } from './status'
+import { currentStatus, store, watchStatus } from './store'
 
 /** A burst of `changed` events causes one round of reads. */
 const COALESCE_MS = 120
 const TURNED_AWAY_RETRY_MS = 10_000
+/** One dropped request is no reason to close a working socket and miss what it brings. */
+const OFFLINE_GRACE_MS = 3000
 
 export type AppSocket = Socket<ServerEvents, ClientEvents>
 
@@ -21,6 +23,11 @@ export function createSocket(token: string): AppSocket {
     reconnectionDelay: 1000,
     reconnectionDelayMax: 30_000,
   })
+}
+
+function wishOf({ inForeground, online }: Status): 'open' | 'closed' | 'in-doubt' {
+  if (!inForeground) return 'closed'
+  return online ? 'open' : 'in-doubt'
 }
 
 /** Keeps the socket open while the app is in the foreground, until the returned function is called. */
@@ -38,27 +45,37 @@ export function keepConnected(socket: AppSocket): () => void {
   socket.on('connect', markStale)
   socket.on('changed', markStale)
   socket.on('signed-out', askWhy)
-  socket.on('disconnect', (reason) => {
-    if (reason !== 'io client disconnect') void probeServer()
-  })
-  // Socket.IO retries a lost connection by itself, but not one that the server turned away.
-  let retry: ReturnType<typeof setTimeout> | undefined
-  socket.on('connect_error', () => {
-    if (socket.active) return
+
+  // One change waits at a time, so that a late retry never reopens a socket that was closed on purpose.
+  let next: ReturnType<typeof setTimeout> | undefined
+  const after = (delayMs: number, change: 'connect' | 'disconnect'): void => {
+    clearTimeout(next)
+    next = setTimeout(() => socket[change](), delayMs)
+  }
+  // Socket.IO retries a lost connection by itself, but not one that the server refused or closed.
+  const turnedAway = (): void => {
     askWhy()
-    clearTimeout(retry)
-    retry = setTimeout(() => socket.connect(), TURNED_AWAY_RETRY_MS)
+    if (wishOf(currentStatus()) === 'open') after(TURNED_AWAY_RETRY_MS, 'connect')
+  }
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') turnedAway()
+    else if (reason !== 'io client disconnect') void probeServer()
+  })
+  socket.on('connect_error', () => {
+    if (!socket.active) turnedAway()
   })
   socket.connect()
-  const stopWatching = watchStatus(
-    (status) => status.inForeground && status.online,
-    (isWanted) => (isWanted ? socket.connect() : socket.disconnect()),
-  )
+  const stopWatching = watchStatus(wishOf, (wish) => {
+    clearTimeout(next)
+    if (wish === 'open') socket.connect()
+    else if (wish === 'closed') socket.disconnect()
+    else after(OFFLINE_GRACE_MS, 'disconnect')
+  })
 
   return () => {
     stopWatching()
     clearTimeout(pending)
-    clearTimeout(retry)
+    clearTimeout(next)
     socket.removeAllListeners().disconnect()
   }
 }

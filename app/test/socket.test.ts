@@ -1,0 +1,38 @@
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals'
+import { EventEmitter } from 'node:events'
+import { serverReached, statusChanged } from '../src/state/status'
+import { keepConnected } from '../src/state/socket'
+import { store } from '../src/state/store'
+import { answerWith, ME } from './support'
+
+const socket = Object.assign(new EventEmitter(), { connect: jest.fn(), disconnect: jest.fn() })
+let stop: () => void
+
+beforeEach(() => {
+  answerWith({ 'GET /me': ME })
+  store.dispatch(statusChanged({ online: true, inForeground: true }))
+  stop = keepConnected(socket as never)
+  jest.clearAllMocks()
+})
+afterEach(() => stop())
+
+test('the socket outlasts one dropped request, but not an outage', async () => {
+  store.dispatch(serverReached(false))
+  await jest.advanceTimersByTimeAsync(1000)
+  store.dispatch(serverReached(true))
+  await jest.advanceTimersByTimeAsync(60_000)
+  expect(socket.disconnect).not.toHaveBeenCalled()
+  store.dispatch(serverReached(false))
+  await jest.advanceTimersByTimeAsync(60_000)
+  expect(socket.disconnect).toHaveBeenCalledTimes(1)
+})
+
+test('a socket that the server closed is opened again, unless the app has gone to the background', async () => {
+  socket.emit('disconnect', 'io server disconnect')
+  await jest.advanceTimersByTimeAsync(60_000)
+  expect(socket.connect).toHaveBeenCalledTimes(1)
+  socket.emit('disconnect', 'io server disconnect')
+  store.dispatch(statusChanged({ inForeground: false }))
+  await jest.advanceTimersByTimeAsync(60_000)
+  expect(socket.connect).toHaveBeenCalledTimes(1)
+})
