@@ -84,19 +84,20 @@ test('a typed coupon is "Valid" once, then "Already used", and an undo brings it
 test('a photographed coupon is found, and a blurred photo leads to the typed field', async () => {
   const { shop, coupon, player } = await cafe()
   const { code } = await giveCoupon(world, player, coupon)
-  holdUp(await photoOfCode(code, { blur: 1.5 }))
-  const page = await open(shop.owner, { path: 'till', camera, theme: 'light' })
-  const photograph = async () => {
+  // Each photo has its own camera, since Chromium may keep showing the file that it has open.
+  const photograph = async (name: string, jpeg: Buffer) => {
+    writeFileSync(join(folder, name), jpeg)
+    const page = await open(shop.owner, { path: 'till', camera: join(folder, name), theme: 'light' })
     await tap(page, 'Photo', 'tab')
     await page.waitForFunction(() => document.querySelector('video')?.readyState === 4)
     await tap(page, 'Take photo')
+    return page
   }
-  await photograph()
-  await see(page, 'The photo could not be read. Type the code instead.')
-  await page.getByRole('textbox', { name: 'RG code' }).waitFor()
+  const blurred = await photograph('blurred.mjpeg', await photoOfCode(code, { blur: 1.5 }))
+  await see(blurred, 'The photo could not be read. Type the code instead.')
+  await blurred.getByRole('textbox', { name: 'RG code' }).waitFor()
 
-  holdUp(await photoOfCode(code))
-  await photograph()
+  const page = await photograph('sharp.mjpeg', await photoOfCode(code))
   await see(page, `Valid – Free flat white, @${player.handle}`)
   await shot(page, 'till-photo')
   await tap(page, 'Confirm')

@@ -20,7 +20,11 @@ CREATE INDEX branches_by_place ON branches USING gist (point(lng, lat)) WHERE cl
 -- Text without case or accents, as searchForm in core makes it.
 CREATE FUNCTION search_form(text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
   SELECT translate(
-    replace(lower(regexp_replace(normalize($1, NFKD), '[\u0300-\u036f]', '', 'g')), 'ß', 'ss'), 'øłđıς’', 'oldiσ''')
+    replace(lower(translate(
+      regexp_replace(normalize($1, NFKD), '[\u0300-\u036f]', '', 'g'),
+      -- In the C locale lower() knows only ASCII.
+      'ØŁĐÆŒÞÐẞΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩЂЄЅІЈЉЊЋЏҐАБВГДЕЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯ',
+      'øłđæœþðßαβγδεζηθικλμνξοπρστυφχψωђєѕіјљњћџґабвгдежзийклмнопрстуфхцчшщъыьэюя')), 'ß', 'ss'), 'øłđıς’', 'oldiσ''')
 $$;
 
 CREATE INDEX branches_by_city ON branches ((search_form(city) COLLATE "C"), id) WHERE closed_at IS NULL;

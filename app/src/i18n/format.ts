@@ -52,3 +52,8 @@ export function formatDistance(metres: number): string {
     distance: metres < 10_000 ? Math.round(metres / 100) / 10 : Math.round(metres / 1000),
   })
 }
+
+/** Joins the facts that apply into one line. */
+export function joinFacts(...facts: (string | null | false | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ')
+}

@@ -116,14 +116,20 @@ export default function LeafletMap({
       {map &&
         markers.map(({ id, point, layer, label, view, onPress: choose }) => (
           <LeafletMarker key={id} map={map} point={point} layer={layer}>
-            <Pressable
-              role={choose ? 'button' : 'img'}
-              aria-label={label}
-              onPress={choose}
-              style={({ pressed }) => [styles.marker, pressed && theme.pressed]}
-            >
-              {view}
-            </Pressable>
+            {choose ? (
+              <Pressable
+                role="button"
+                aria-label={label}
+                onPress={choose}
+                style={({ pressed }) => [styles.marker, pressed && theme.pressed]}
+              >
+                {view}
+              </Pressable>
+            ) : (
+              <View role="img" aria-label={label} style={styles.marker}>
+                {view}
+              </View>
+            )}
           </LeafletMarker>
         ))}
     </View>

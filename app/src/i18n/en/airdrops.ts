@@ -29,7 +29,6 @@ export const airdrops = {
   claimed: '{{name}} is in your inventory',
   left: '{{count}} left · ends {{when}}',
   forVisitors: 'For visitors of {{partner}}',
-  showMore: 'Show more',
   sharing: {
     title: 'Item sharing',
     hint: 'Cross-promote with another shop',

@@ -21,7 +21,6 @@ export const minting = {
     choose: 'Choose an item',
     none: 'No item fits yet',
     noneHint: 'Mint one, and it will appear here.',
-    more: 'Show more',
   },
   items: {
     title: 'Items',

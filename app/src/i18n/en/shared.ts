@@ -9,6 +9,7 @@ export const shared = {
     done: 'Done',
     save: 'Save',
     retry: 'Try again',
+    showMore: 'Show more',
     all: 'All',
     clear: 'Clear',
     loading: 'Loading',

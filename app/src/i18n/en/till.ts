@@ -2,7 +2,6 @@ export const till = {
   newItem: 'New',
   title: 'Till',
   owner: 'Owner',
-  showMore: 'Show more',
   upgrade: 'Upgrade plan',
   next: 'Next customer',
   readyForNext: 'Ready for the next customer.',

@@ -34,7 +34,6 @@ export const airdrops: Translation<typeof english> = {
   claimed: '{{name}} está en tu inventario',
   left: 'Disponibles: {{count}} · termina {{when}}',
   forVisitors: 'Para visitantes de {{partner}}',
-  showMore: 'Ver más',
   sharing: {
     title: 'Compartir objetos',
     hint: 'Promoción cruzada con otra tienda',

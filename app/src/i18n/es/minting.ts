@@ -25,7 +25,6 @@ export const minting: Translation<typeof english> = {
     choose: 'Elige un objeto',
     none: 'Aún no hay un objeto que sirva',
     noneHint: 'Crea uno y aparecerá aquí.',
-    more: 'Ver más',
   },
   items: {
     title: 'Objetos',
@@ -36,7 +35,7 @@ export const minting: Translation<typeof english> = {
     emptyHint: 'Crea un cupón, una insignia o un coleccionable, o empieza con una tarjeta de sellos.',
     emptyPast: 'No hay nada aquí',
     emptyPastHint: 'Aquí se guardan los objetos que retiras o que caducan.',
-    quota: 'Cupo de creación',
+    quota: 'Cuota de emisión',
     quotaLeft: 'Quedan {{left}} de {{total}}',
     cards: 'Tarjetas de sellos',
   },
@@ -139,11 +138,11 @@ export const minting: Translation<typeof english> = {
     remove: 'Quitar {{name}}',
   },
   quota: {
-    cost: 'Usa {{cost}} de los {{left}} que quedan en tu cupo',
-    costEach: 'Usa {{cost}} de los {{left}} que quedan en tu cupo, y 1 más por cada unidad entregada',
+    cost: 'Usa {{cost}} de los {{left}} que quedan en tu cuota',
+    costEach: 'Usa {{cost}} de los {{left}} que quedan en tu cuota, y 1 más por cada unidad entregada',
     upgrade: 'Mejorar el plan',
     rarity: 'La rareza {{rarity}} no entra en tu plan, que llega hasta {{max}}.',
-    spent: 'Necesitas {{cost}} de tu cupo de creación y te quedan {{left}}.',
+    spent: 'Necesitas {{cost}} de tu cuota de emisión y te quedan {{left}}.',
   },
   card: {
     newTitle: 'Nueva tarjeta',

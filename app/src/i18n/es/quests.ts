@@ -68,7 +68,7 @@ export const quests: Translation<typeof english> = {
     add: 'Nueva misión',
     counts: 'Aceptadas: {{accepted}} · Reclamadas: {{claimed}}',
     running: 'En marcha',
-    paused: 'Has superado tu cupo de creación, así que nadie más puede aceptar esta misión.',
+    paused: 'Has superado tu cuota de emisión, así que nadie más puede aceptar esta misión.',
     end: 'Terminar misión',
     endNamed: 'Terminar misión: {{title}}',
     endTitle: '¿Terminar esta misión ahora?',

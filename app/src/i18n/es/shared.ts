@@ -13,6 +13,7 @@ export const shared: Translation<typeof english> = {
     done: 'Listo',
     save: 'Guardar',
     retry: 'Reintentar',
+    showMore: 'Ver más',
     all: 'Todo',
     clear: 'Borrar',
     loading: 'Cargando',

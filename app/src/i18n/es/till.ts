@@ -6,7 +6,6 @@ export const till: Translation<typeof english> = {
   newItem: 'Nuevo',
   title: 'Caja',
   owner: 'Propietario',
-  showMore: 'Mostrar más',
   upgrade: 'Mejorar plan',
   next: 'Siguiente cliente',
   readyForNext: 'Lista para el siguiente cliente.',

@@ -1,11 +1,10 @@
 import type { Airdrop } from '@stamp/core/contract/airdrops'
 import type { ReactElement } from 'react'
-import { Button, Loaded, Section, Text, Tray } from '../../components'
+import { Button, Loaded, Section, Text, Tray, ShowMore } from '../../components'
 import { ItemRow } from '../../components/art'
 import { haptic } from '../../device/haptics'
 import { formatRelative, t } from '../../i18n'
 import { act, toast, useNow, usePagedRead } from '../../state'
-import { MoreButton } from './MoreButton'
 
 async function claim({ id, item }: Airdrop): Promise<void> {
   if (!(await act('POST /airdrops/:id/claim', { id })).ok) return
@@ -48,7 +47,7 @@ export function OpenAirdrops(): ReactElement {
                 <OpenAirdrop key={airdrop.id} airdrop={airdrop} now={now} />
               ))}
             </Tray>
-            <MoreButton list={open} />
+            <ShowMore read={open} />
           </Section>
         )
       }

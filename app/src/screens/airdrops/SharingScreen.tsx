@@ -2,14 +2,13 @@ import type { Airdrop } from '@stamp/core/contract/airdrops'
 import { AIRDROP } from '@stamp/core/rules/airdrops'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { Button, EmptyState, List, Loaded, Screen, Section, Text, Tray } from '../../components'
+import { Button, EmptyState, List, Loaded, Screen, Section, Text, Tray, ShowMore } from '../../components'
 import { ItemRow } from '../../components/art'
 import { formatDate, t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { act, toast, useNow, usePagedRead } from '../../state'
 import { makeStyles } from '../../theme'
 import { OwnShop } from '../merchants/OwnShop'
-import { MoreButton } from './MoreButton'
 import { SentRow } from './SentRow'
 
 function ShareRequest({ merchantId, request }: { merchantId: string; request: Airdrop }): ReactElement {
@@ -64,7 +63,7 @@ function Sharing({ merchantId }: { merchantId: string }): ReactElement {
               {items.map((request) => (
                 <ShareRequest key={request.id} merchantId={merchantId} request={request} />
               ))}
-              <MoreButton list={requests} />
+              <ShowMore read={requests} />
             </Section>
           )
         }

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Card, Loaded, ProgressBar, Section, Text, Tray } from '../../components'
 import { ItemRow } from '../../components/art'
-import { t } from '../../i18n'
+import { t, joinFacts } from '../../i18n'
 import { useRead } from '../../state'
 import { makeStyles } from '../../theme'
-import { joinFacts, stockText } from '../minting/facts'
+import { stockText } from '../minting/facts'
 import { formatChance } from './percent'
 import { rarityFloor } from './rarity-floor'
 
 function prizeNote(prize: PrizeOdds): string {
   if (prize.out) return t(`draws.out.${prize.out}`)
-  return joinFacts([prize.supply !== null && stockText(prize), prize.inCollection && t('draws.inCollection')])
+  return joinFacts(prize.supply !== null && stockText(prize), prize.inCollection && t('draws.inCollection'))
 }
 
 function GuaranteeMeter({

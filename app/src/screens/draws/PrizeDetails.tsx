@@ -4,10 +4,9 @@ import { AccessibilityInfo, View } from 'react-native'
 import { Pill, Text } from '../../components'
 import { RarityTag } from '../../components/art'
 import { PopIn } from '../../components/motion'
-import { itemName, t } from '../../i18n'
+import { itemName, t, joinFacts } from '../../i18n'
 import { act } from '../../state'
 import { makeStyles } from '../../theme'
-import { joinFacts } from '../minting/facts'
 import { formatChance } from './percent'
 
 const LONG_NAME = 24
@@ -24,10 +23,10 @@ export function PrizeDetails({ draw }: { draw: Draw }): ReactElement {
     void act('POST /draws/:id/seen', { id }, { quiet: true })
   }, [id, name])
 
-  const origin = joinFacts([
+  const origin = joinFacts(
     serial !== null && supply !== null && t('draws.serial', { serial, supply }),
     prize.merchantName,
-  ])
+  )
   const luck = draw.guaranteed
     ? t('draws.byGuarantee')
     : t('draws.chance', { percent: formatChance(draw.chance) })

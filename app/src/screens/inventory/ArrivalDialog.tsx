@@ -2,10 +2,9 @@ import type { Stack } from '@stamp/core/contract/inventory'
 import { leadingCard } from '@stamp/core/rules/inventory'
 import type { ReactElement } from 'react'
 import { Button, Dialog, Text } from '../../components'
-import { formatNumber, t } from '../../i18n'
+import { formatNumber, t, joinFacts } from '../../i18n'
 import { go } from '../../navigation/go'
 import { CheckInOffer } from '../check-in/CheckInOffer'
-import { facts } from '../quests/wording'
 import { issuerName } from './captions'
 import { openItem } from './open-item'
 import { Spotlight } from './RewardDialog'
@@ -68,7 +67,7 @@ export function ArrivalDialog({
         <Spotlight
           key={id}
           item={stack}
-          caption={facts(
+          caption={joinFacts(
             count > 1 ? `×${formatNumber(count)}` : null,
             stack.note ?? t('inventory.reward.from', { shop: issuerName(stack) }),
           )}

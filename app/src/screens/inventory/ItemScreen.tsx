@@ -3,11 +3,10 @@ import { View } from 'react-native'
 import { IconButton, Pill, Row, Screen, Section, Text, Tray } from '../../components'
 import { ItemArt, RarityTag } from '../../components/art'
 import { Bob } from '../../components/motion'
-import { itemName, t } from '../../i18n'
+import { itemName, t, joinFacts } from '../../i18n'
 import { go } from '../../navigation/go'
 import { useRead } from '../../state'
 import { makeStyles } from '../../theme'
-import { facts } from '../quests/wording'
 import { issuerName, serialText } from './captions'
 import { ExpiryRow, ItemTexts, LoadedItem, SharingButtons, SharingNote } from './item-parts'
 import { MainAction } from './MainAction'
@@ -27,7 +26,7 @@ function Hero({ item }: { item: KnownItem }): ReactElement {
         {itemName(item)}
       </Text>
       <Text tone="muted" center>
-        {facts(serialText(item), issuerName(item))}
+        {joinFacts(serialText(item), issuerName(item))}
       </Text>
       {state !== 'owned' && <Pill tone="muted" label={t(`inventory.state.${state}`)} />}
       {state === 'owned' && count > 1 && <Pill label={t('inventory.item.held', { count })} />}

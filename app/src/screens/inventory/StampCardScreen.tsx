@@ -3,11 +3,10 @@ import { leadingCard } from '@stamp/core/rules/inventory'
 import { useState, type ReactElement } from 'react'
 import { Banner, Button, ChipRow, IconButton, Loaded, Row, Screen, Text } from '../../components'
 import { ItemRow, StampSeal } from '../../components/art'
-import { formatDate, t } from '../../i18n'
+import { formatDate, t, joinFacts } from '../../i18n'
 import { go } from '../../navigation/go'
 import { act, useRead } from '../../state'
 import { CheckInOffer } from '../check-in/CheckInOffer'
-import { facts } from '../quests/wording'
 import { openItem } from './open-item'
 import { useStampBook } from './reads'
 import { RewardDialog } from './RewardDialog'
@@ -70,7 +69,7 @@ function Book({
           label={t('inventory.card.choose')}
           options={cards.map((each) => ({
             value: each.id,
-            label: facts(each.reward.name, String(each.stampsRequired)),
+            label: joinFacts(each.reward.name, String(each.stampsRequired)),
           }))}
           value={card?.id}
           onChange={(id) => go.setParams<'StampCard'>({ cardId: id })}

@@ -1,9 +1,8 @@
 import type { StampEvent } from '@stamp/core/contract/inventory'
 import type { ReactElement } from 'react'
 import { Button, Loaded, Row, Section, Text, Tray } from '../../components'
-import { formatDate, t } from '../../i18n'
+import { formatDate, t, joinFacts } from '../../i18n'
 import { usePagedRead } from '../../state'
-import { facts } from '../quests/wording'
 import { eventText } from './captions'
 
 function HistoryRow({ event: { change, reason, branchName, at } }: { event: StampEvent }): ReactElement {
@@ -12,7 +11,7 @@ function HistoryRow({ event: { change, reason, branchName, at } }: { event: Stam
     <Row
       icon={change > 0 ? 'plus' : 'minus'}
       title={eventText(reason, change > 0)}
-      subtitle={facts(branchName, formatDate(at, 'dayAndTime'))}
+      subtitle={joinFacts(branchName, formatDate(at, 'dayAndTime'))}
       value={change === 0 ? undefined : amount}
     />
   )

@@ -1,9 +1,8 @@
 import type { StoryEvent } from '@stamp/core/contract/inventory'
 import type { ReactElement } from 'react'
 import { Row, Section, Tray } from '../../components'
-import { formatDate, t } from '../../i18n'
+import { formatDate, t, joinFacts } from '../../i18n'
 import { go } from '../../navigation/go'
-import { facts } from '../quests/wording'
 import { eventText } from './captions'
 
 function EventRow({ event }: { event: StoryEvent }): ReactElement {
@@ -14,7 +13,7 @@ function EventRow({ event }: { event: StoryEvent }): ReactElement {
     <Row
       icon={mine ? (arrived ? 'gift' : 'corner-down-right') : 'user'}
       title={eventText(reason, arrived)}
-      subtitle={mine ? facts(branchName, formatDate(at, 'dayAndTime')) : facts(who, formatDate(at))}
+      subtitle={mine ? joinFacts(branchName, formatDate(at, 'dayAndTime')) : joinFacts(who, formatDate(at))}
       onPress={other ? () => go.to('Player', { userId: other.id }) : undefined}
     />
   )

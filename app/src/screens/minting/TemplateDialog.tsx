@@ -1,7 +1,7 @@
 import type { ItemTemplate } from '@stamp/core/contract/minting'
 import { LIMITS } from '@stamp/core/rules/limits'
 import type { ReactElement } from 'react'
-import { Button, Dialog, EmptyState, Loaded } from '../../components'
+import { Button, Dialog, EmptyState, Loaded, ShowMore } from '../../components'
 import { ItemRow } from '../../components/art'
 import { t } from '../../i18n'
 import { go } from '../../navigation/go'
@@ -60,14 +60,7 @@ export function TemplateDialog({ title, accepts, onPick, onClose }: TemplateDial
           )
         }
       </Loaded>
-      {list.hasMore && (
-        <Button
-          variant="quiet"
-          label={t('minting.picker.more')}
-          loading={list.fetching}
-          onPress={list.loadMore}
-        />
-      )}
+      <ShowMore read={list} />
     </Dialog>
   )
 }

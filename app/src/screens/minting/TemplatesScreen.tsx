@@ -12,11 +12,11 @@ import {
   Segmented,
 } from '../../components'
 import { ItemRow } from '../../components/art'
-import { t } from '../../i18n'
+import { t, joinFacts } from '../../i18n'
 import { go } from '../../navigation/go'
 import { usePagedRead, useRead } from '../../state'
 import { OwnShop } from '../merchants/OwnShop'
-import { joinFacts, templateLine } from './facts'
+import { templateLine } from './facts'
 
 const STATUSES = ['current', 'past'] as const
 
@@ -101,10 +101,10 @@ function Templates({ merchantId }: { merchantId: string }): ReactElement {
         renderItem={(template) => (
           <ItemRow
             item={template}
-            subtitle={joinFacts([
+            subtitle={joinFacts(
               templateLine(template),
               status === 'current' && template.onOffer && t('minting.fact.onOffer'),
-            ])}
+            )}
             onPress={() => go.to('Minter', { templateId: template.id })}
           />
         )}

@@ -1,5 +1,5 @@
 import type { ItemTemplate } from '@stamp/core/contract/minting'
-import { formatDate, t } from '../../i18n'
+import { formatDate, t, joinFacts } from '../../i18n'
 
 type Stocked = Pick<ItemTemplate, 'supply' | 'unitsLeft'>
 
@@ -17,15 +17,11 @@ export function expiryText({
   return validDays ? t('minting.fact.validDays', { count: validDays }) : null
 }
 
-export function joinFacts(facts: (string | null | false | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ')
-}
-
 /** One line that tells a merchant's items apart. */
 export function templateLine(template: ItemTemplate): string {
-  return joinFacts([
+  return joinFacts(
     t(`itemType.${template.type}`),
     template.supply !== null && stockText(template),
     template.retiredAt ? t('minting.fact.retired') : expiryText(template),
-  ])
+  )
 }

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Button, Card, Icon, Text, Touchable } from '../../components'
 import { ItemArt, ShopLogo } from '../../components/art'
-import { itemName, t } from '../../i18n'
+import { itemName, t, joinFacts } from '../../i18n'
 import { go } from '../../navigation/go'
 import { useMe } from '../../state'
 import { makeStyles } from '../../theme'
 import { shortfalls } from './reward-notes'
 import { StepMeters } from './StepMeters'
-import { endText, facts, xpText } from './wording'
+import { endText, xpText } from './wording'
 
 interface ActiveQuestProps {
   quest: Quest
@@ -27,7 +27,7 @@ export function ActiveQuest({ quest, onClaim }: ActiveQuestProps): ReactElement 
         <ShopLogo logoUrl={shop.logoUrl} category={shop.category} />
         <View style={styles.grow}>
           <Text variant="button">{title}</Text>
-          <Text variant="caption">{facts(shop.name, !isReady && endText(quest))}</Text>
+          <Text variant="caption">{joinFacts(shop.name, !isReady && endText(quest))}</Text>
         </View>
         <Icon name="chevron-right" tone="muted" />
       </Touchable>

@@ -1,10 +1,10 @@
 import type { Quest } from '@stamp/core/contract/quests'
 import type { ReactElement, ReactNode } from 'react'
 import { Loaded, Row, Section, Tray } from '../../components'
-import { t } from '../../i18n'
+import { t, joinFacts } from '../../i18n'
 import { go } from '../../navigation/go'
 import { useRead } from '../../state'
-import { facts, standingText } from './wording'
+import { standingText } from './wording'
 
 const COMPACT_ROWS = 2
 
@@ -19,7 +19,7 @@ function QuestLine({ quest, compact }: { quest: Quest; compact: boolean }): Reac
     <Row
       icon="flag"
       title={quest.title}
-      subtitle={facts(compact && t('quests.quest'), standingText(quest))}
+      subtitle={joinFacts(compact && t('quests.quest'), standingText(quest))}
       highlighted={quest.state === 'completed'}
       onPress={() => go.to('Quest', { questId: quest.id })}
     />

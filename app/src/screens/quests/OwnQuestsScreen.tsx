@@ -3,12 +3,12 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Banner, Button, Card, confirm, EmptyState, List, Screen, Text } from '../../components'
 import { ItemArt } from '../../components/art'
-import { itemName, refusalText, t } from '../../i18n'
+import { itemName, refusalText, t, joinFacts } from '../../i18n'
 import { go } from '../../navigation/go'
 import { act, usePagedRead } from '../../state'
 import { makeStyles } from '../../theme'
 import { OwnShop } from '../merchants/OwnShop'
-import { endText, facts, stepText, xpText } from './wording'
+import { endText, stepText, xpText } from './wording'
 
 async function end({ id: questId, merchantId: id }: OwnQuest): Promise<void> {
   const isSure = await confirm({
@@ -37,9 +37,9 @@ function OwnQuestCard({ quest }: { quest: OwnQuest }): ReactElement {
           </Text>
         </View>
       </View>
-      <Text>{facts(...quest.steps.map(stepText))}</Text>
+      <Text>{joinFacts(...quest.steps.map(stepText))}</Text>
       <Text variant="caption">
-        {facts(
+        {joinFacts(
           itemName(reward),
           rewardsLeft !== null && t('quests.left', { count: rewardsLeft }),
           xpText(quest.xp),

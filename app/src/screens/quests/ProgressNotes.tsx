@@ -1,13 +1,12 @@
 import type { ProgressNote } from '@stamp/core/contract/shapes'
 import type { ReactElement, ReactNode } from 'react'
 import { ProgressBar, Row } from '../../components'
-import { currentLanguage, t } from '../../i18n'
-import { facts } from './wording'
+import { currentLanguage, t, joinFacts } from '../../i18n'
 
 function QuestNote({ note: { title, value, goal } }: { note: ProgressNote }): ReactElement {
   const standing = value >= goal ? t('quests.ready') : t('quests.outOf', { value, goal })
   return (
-    <Row icon="flag" title={title} subtitle={facts(t('quests.quest'), standing)}>
+    <Row icon="flag" title={title} subtitle={joinFacts(t('quests.quest'), standing)}>
       <ProgressBar label={title} value={value} goal={goal} />
     </Row>
   )
@@ -27,7 +26,7 @@ export function ProgressNotes({ notes }: { notes: ProgressNote[] }): ReactNode {
         <Row
           icon="award"
           title={t('achievements.reached', { count: reached.length })}
-          subtitle={facts(...names)}
+          subtitle={joinFacts(...names)}
         />
       )}
     </>

@@ -2,14 +2,14 @@ import type { Quest } from '@stamp/core/contract/quests'
 import type { ReactElement } from 'react'
 import { EmptyState, List, Loaded, Pill, Row, Screen, Section, Text } from '../../components'
 import { ItemArt } from '../../components/art'
-import { t } from '../../i18n'
+import { t, joinFacts } from '../../i18n'
 import { go } from '../../navigation/go'
 import { usePagedRead, useRead } from '../../state'
 import { usePosition } from '../../state/position'
 import { AchievementsRow } from '../achievements/AchievementsRow'
 import { ActiveQuest } from './ActiveQuest'
 import { useClaim } from './useClaim'
-import { endText, facts, standingText } from './wording'
+import { endText, standingText } from './wording'
 
 const PAGE_ROWS = 20
 
@@ -25,7 +25,7 @@ function AvailableQuest({ quest }: { quest: Quest }): ReactElement {
       title={quest.title}
       subtitle={
         <>
-          <Text variant="caption">{facts(quest.shop.name, endText(quest))}</Text>
+          <Text variant="caption">{joinFacts(quest.shop.name, endText(quest))}</Text>
           <Text variant="caption" tone="accent">
             {standingText(quest)}
           </Text>

@@ -1,5 +1,5 @@
 import type { Quest, QuestTerms, StepView } from '@stamp/core/contract/quests'
-import { formatDate, itemName, t } from '../../i18n'
+import { formatDate, itemName, t, joinFacts } from '../../i18n'
 
 export function stepText({ kind, targetName, count }: StepView): string {
   if (targetName === null) return t(`quests.step.${kind}Any`, { count })
@@ -15,20 +15,15 @@ export function endText({ ended, lastDay }: QuestTerms): string | null {
   return lastDay && t('quests.endsOn', { date: formatDate(lastDay, 'day') })
 }
 
-/** Joins the facts that apply into one line. */
-export function facts(...parts: (string | null | false)[]): string {
-  return parts.filter(Boolean).join(' · ')
-}
-
 /** Where the player stands, or what the quest offers, in a few words. */
 export function standingText({ state, steps, stepCounts, reward, payableXp }: Quest): string {
   if (state === 'completed') return t('quests.ready')
-  if (state !== 'active') return facts(itemName(reward), payableXp > 0 && xpText(payableXp))
+  if (state !== 'active') return joinFacts(itemName(reward), payableXp > 0 && xpText(payableXp))
   const [first] = steps
   if (first && steps.length === 1) {
     const value = stepCounts[0] ?? 0
     if (first.kind === 'checkin') return t('quests.tally.checkin', { value, count: first.count })
-    return facts(stepText(first), t('quests.outOf', { value, goal: first.count }))
+    return joinFacts(stepText(first), t('quests.outOf', { value, goal: first.count }))
   }
   const done = steps.filter((step, index) => stepCounts[index] === step.count).length
   return t('quests.tally.steps', { value: done, count: steps.length })

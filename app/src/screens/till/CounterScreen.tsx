@@ -1,13 +1,12 @@
 import type { Place } from '@stamp/core/contract/till'
 import type { ReactElement } from 'react'
-import { EmptyState, Loaded, Row, Screen, Section, Text, Tray } from '../../components'
+import { EmptyState, Loaded, Row, Screen, Section, Text, Tray, ShowMore } from '../../components'
 import { ItemRow, ShopLogo } from '../../components/art'
 import { formatNumber, t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { usePagedRead, useRead } from '../../state'
 import { MerchantCards } from '../inventory/MerchantCards'
 import { ProfileCodeCard } from './ProfileCodeCard'
-import { ShowMore } from './ShowMore'
 
 function UsableCoupons({ merchantId }: { merchantId: string }): ReactElement {
   const coupons = usePagedRead('GET /inventory', { type: 'coupon', merchantId })

@@ -1,5 +1,6 @@
 import type { Device } from '@stamp/core/contract/till'
 import { LIMITS } from '@stamp/core/rules/limits'
+import { PLANS } from '@stamp/core/rules/plans'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import {
   Banner,
@@ -157,7 +158,11 @@ function BranchDevices({ id, branchId }: { id: string; branchId: string }): Reac
             ) : (
               <Banner
                 message={t('till.devices.full')}
-                action={{ label: t('till.upgrade'), onPress: () => go.to('Plan') }}
+                action={
+                  limit < PLANS.pro.devicesPerBranch
+                    ? { label: t('till.upgrade'), onPress: () => go.to('Plan') }
+                    : undefined
+                }
               />
             )}
           </>

@@ -1,11 +1,10 @@
 import type { ItemSummary } from '@stamp/core/contract/shapes'
 import type { TillSetup } from '@stamp/core/contract/till'
 import type { ReactElement } from 'react'
-import { Dialog, EmptyState, Loaded, Tray } from '../../components'
+import { Dialog, EmptyState, Loaded, Tray, ShowMore } from '../../components'
 import { ItemRow } from '../../components/art'
 import { t } from '../../i18n'
 import { usePagedRead } from '../../state'
-import { ShowMore } from './ShowMore'
 
 interface ItemChooserProps {
   setup: TillSetup

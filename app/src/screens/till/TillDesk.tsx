@@ -1,7 +1,18 @@
 import type { TillSetup } from '@stamp/core/contract/till'
 import { ENTRY_METHODS, type EntryMethod } from '@stamp/core/rules/till'
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { Banner, Button, Icon, Loaded, Section, Segmented, Spinner, Text, Tray } from '../../components'
+import {
+  Banner,
+  Button,
+  Icon,
+  Loaded,
+  Section,
+  Segmented,
+  Spinner,
+  Text,
+  Tray,
+  ShowMore,
+} from '../../components'
 import { ItemArt } from '../../components/art'
 import { PopIn } from '../../components/motion'
 import { useAwakeScreen } from '../../device/screen'
@@ -12,7 +23,6 @@ import { PhotoEntry, ScanEntry, TypedEntry } from './CodeEntry'
 import { CouponVerdict } from './CouponVerdict'
 import { CustomerVerdict } from './CustomerVerdict'
 import { EntryRow } from './EntryRow'
-import { ShowMore } from './ShowMore'
 import { adviceOn, entryText, progressText } from './texts'
 import { useTill, type Till } from './useTill'
 import { Verdict } from './Verdict'

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { Button } from '../../components'
-import { t } from '../../i18n'
+import { Button } from './Button'
+import { t } from '../i18n'
 
 /** The next page of a short list that sits among other content. */
 export function ShowMore({
@@ -13,7 +13,7 @@ export function ShowMore({
       <Button
         small
         variant="quiet"
-        label={t('till.showMore')}
+        label={t('common.showMore')}
         loading={read.fetching}
         onPress={read.loadMore}
       />
