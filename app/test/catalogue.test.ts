@@ -57,7 +57,7 @@ test('plurals, numbers, dates and the platform’s items follow the language', (
   expect(samples()).toEqual([
     '1 day',
     '1,000,000 days',
-    '1.3 km',
+    '1.3\u00a0km',
     'Monday',
     '14 min ago',
     'Streak freeze',
@@ -67,7 +67,7 @@ test('plurals, numbers, dates and the platform’s items follow the language', (
   expect(samples()).toEqual([
     '1 día',
     '1.000.000 días',
-    '1,3 km',
+    '1,3\u00a0km',
     'lunes',
     'hace 14 min',
     'Protector de racha',
