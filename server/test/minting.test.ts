@@ -259,6 +259,9 @@ describe('stamp cards', () => {
     expect(await codeFor(undefined)).toBe('card-reward-needed')
     expect(await codeFor(await other.mint('coupon'))).toBe('not-your-item')
     expect(await codeFor(await shop.mint('stamp'))).toBe('card-reward-unfit')
+    expect(await codeFor(await shop.mint('badge'))).toBe('card-reward-unfit')
+    const gachaPool = [{ templateId: await shop.mint('coupon'), weight: 1 }]
+    expect(await codeFor(await shop.mint('gacha', { gachaPool, stampCost: 3 }))).toBe('card-reward-unfit')
     expect(await codeFor(await shop.mint('coupon', { supply: 9 }))).toBe('card-reward-unfit')
     expect(await codeFor(await shop.mint('coupon', { expiresAt: '2028-01-01' }))).toBe('card-reward-unfit')
     const reward = await shop.mint('coupon', { validDays: 7 })

@@ -22,7 +22,7 @@ export const mintingRefusals = {
   'card-reward-needed': [400, 'Choose one reward for the card.'],
   'card-reward-unfit': [
     400,
-    'A full card must always pay, so its reward cannot be a stamp or have a supply or a last day.',
+    'A full card must always pay, so its reward cannot be a stamp, a badge or a gacha, or have a supply or a last day.',
   ],
   'too-many-cards': [409, 'You can run {{limit}} stamp cards at once. Retire one first.'],
   'picture-unreadable': [400, 'That is not a picture we can read. Use a JPEG, PNG, WebP or GIF.'],

@@ -1,5 +1,5 @@
 import { DAY_MS, laterBy } from './dates'
-import type { ItemType } from './items'
+import { isHeldOnce, type ItemType } from './items'
 
 export const STAMP_CARD = {
   stampsRequired: { min: 1, max: 100 },
@@ -19,11 +19,12 @@ export function retiredCardCutoff(now: Date): Date {
   return laterBy(now, -STAMP_CARD.redeemableDaysAfterRetiring * DAY_MS)
 }
 
-/** A full card always pays, so its reward can neither run out nor pass a date. */
+/** A full card always pays, so its reward cannot run out, pass a date, or be refused as a second copy. */
 export function canBeCardReward(reward: {
   type: ItemType
   supply: number | null
   expiresAt: string | null
 }): boolean {
-  return reward.type !== 'stamp' && reward.supply === null && reward.expiresAt === null
+  const { type, supply, expiresAt } = reward
+  return type !== 'stamp' && !isHeldOnce(type) && supply === null && expiresAt === null
 }

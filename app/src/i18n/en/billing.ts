@@ -43,6 +43,7 @@ export const billing = {
     analyticsDays: 'Analytics history',
     includedQuota: 'Included mint quota',
   },
+  upgrade: 'Upgrade plan',
   subscribe: 'Subscribe',
   monthly: 'Per month',
   renewalTerms:

@@ -43,7 +43,6 @@ export const merchants = {
     used: '{{open}} open · your plan allows {{limit}}',
     add: 'Add a branch',
     full: 'Your plan has room for no more branches.',
-    upgrade: 'Upgrade plan',
     empty: 'No open branch',
     emptyHint: 'Add one, so that players find you on the map.',
     choose: 'Which branch?',

@@ -134,7 +134,6 @@ export const minting = {
   quota: {
     cost: 'Uses {{cost}} of the {{left}} left in your mint quota',
     costEach: 'Uses {{cost}} of the {{left}} left in your mint quota, then 1 for each one given out',
-    upgrade: 'Upgrade plan',
     rarity: '{{rarity}} items are not on your plan, which goes up to {{max}}.',
     spent: 'This needs {{cost}} of your mint quota, and {{left}} is left.',
   },
@@ -157,7 +156,8 @@ export const minting = {
       shop: '10% off one purchase',
     },
     rewardItem: 'Reward item',
-    rewardItemHint: 'A full card always pays, so the item needs no supply and no last day.',
+    rewardItemHint:
+      'A full card always pays, so the item has no supply or last day, and is not a badge or a gacha.',
     stampName: 'Loyalty stamp',
     start: 'Start the card',
     started: 'Your card is live. Give its first stamp at the till.',

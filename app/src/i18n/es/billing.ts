@@ -46,6 +46,7 @@ export const billing: Translation<typeof english> = {
     analyticsDays: 'Historial de estadísticas',
     includedQuota: 'Cuota de emisión incluida',
   },
+  upgrade: 'Mejorar plan',
   subscribe: 'Suscribirse',
   monthly: 'Al mes',
   renewalTerms:

@@ -47,7 +47,6 @@ export const merchants: Translation<typeof english> = {
     used: 'Abiertas: {{open}} · tu plan permite {{limit}}',
     add: 'Añadir una sucursal',
     full: 'Tu plan no admite más sucursales.',
-    upgrade: 'Mejorar plan',
     empty: 'Ninguna sucursal abierta',
     emptyHint: 'Añade una para que los jugadores te encuentren en el mapa.',
     choose: '¿Qué sucursal?',

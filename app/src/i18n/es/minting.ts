@@ -140,7 +140,6 @@ export const minting: Translation<typeof english> = {
   quota: {
     cost: 'Usa {{cost}} de los {{left}} que quedan en tu cuota',
     costEach: 'Usa {{cost}} de los {{left}} que quedan en tu cuota, y 1 más por cada unidad entregada',
-    upgrade: 'Mejorar el plan',
     rarity: 'La rareza {{rarity}} no entra en tu plan, que llega hasta {{max}}.',
     spent: 'Necesitas {{cost}} de tu cuota de emisión y te quedan {{left}}.',
   },
@@ -163,7 +162,8 @@ export const minting: Translation<typeof english> = {
       shop: '10 % en una compra',
     },
     rewardItem: 'Objeto de recompensa',
-    rewardItemHint: 'Una tarjeta llena siempre da su premio: el objeto no puede tener límite ni último día.',
+    rewardItemHint:
+      'Una tarjeta llena siempre da su premio: el objeto no tiene límite ni último día, y no es una insignia ni un gacha.',
     stampName: 'Sello de fidelidad',
     start: 'Activar la tarjeta',
     started: 'Tu tarjeta está activa. Da su primer sello en caja.',
@@ -202,7 +202,7 @@ export const mintingRefusals: RefusalTexts<typeof refusals> = {
   'supply-kind-fixed': 'Un objeto sigue siendo limitado o ilimitado. Crea uno nuevo.',
   'card-reward-needed': 'Elige una recompensa para la tarjeta.',
   'card-reward-unfit':
-    'Una tarjeta llena siempre da su premio: no puede ser un sello ni tener límite de unidades o último día.',
+    'Una tarjeta llena siempre da su premio: no puede ser un sello, una insignia ni un gacha, ni tener límite de unidades o último día.',
   'too-many-cards': 'Puedes tener {{limit}} tarjetas activas a la vez. Retira una primero.',
   'picture-unreadable': 'No podemos leer esa imagen. Usa JPEG, PNG, WebP o GIF.',
   'picture-unknown': 'Esa imagen no está guardada aquí. Elígela de nuevo.',

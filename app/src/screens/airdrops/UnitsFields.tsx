@@ -3,9 +3,9 @@ import { AIRDROP, canAirdrop } from '@stamp/core/rules/airdrops'
 import { quotaPerUnit } from '@stamp/core/rules/plans'
 import type { ReactElement } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
-import { Banner, NumberField } from '../../components'
-import { refusalText, t } from '../../i18n'
-import { go } from '../../navigation/go'
+import { NumberField } from '../../components'
+import { t } from '../../i18n'
+import { UpgradeBanner } from '../billing/UpgradeBanner'
 import type { Shop } from '../merchants/OwnShop'
 import { TemplatePicker } from '../minting/TemplatePicker'
 
@@ -55,13 +55,7 @@ export function UnitsFields({ shop, item, onPick }: UnitsFieldsProps): ReactElem
         max={Math.min(AIRDROP.maxQuantity, item?.unitsLeft ?? Infinity)}
         check={() => (cost > left ? t('airdrops.quotaLeft', { left }) : null)}
       />
-      {cost > left && (
-        <Banner
-          icon="lock"
-          message={refusalText('quota-spent', { needed: cost, left })}
-          action={{ label: t('merchants.branches.upgrade'), onPress: () => go.to('Plan') }}
-        />
-      )}
+      {cost > left && <UpgradeBanner reason={t('minting.quota.spent', { cost, left })} />}
     </>
   )
 }

@@ -15,8 +15,8 @@ import {
   Tray,
 } from '../../components'
 import { formatDate, formatNumber, t } from '../../i18n'
-import { go } from '../../navigation/go'
 import { useRead } from '../../state'
+import { UpgradeBanner } from '../billing/UpgradeBanner'
 import { OwnShop, type Shop } from '../merchants/OwnShop'
 import { DayChart } from './DayChart'
 
@@ -77,13 +77,7 @@ function Analytics({ shop }: { shop: Shop }): ReactElement {
           onChange={setBranchId}
         />
       )}
-      {days > historyDays && (
-        <Banner
-          icon="lock"
-          message={t('analytics.history', { count: historyDays })}
-          action={{ label: t('merchants.branches.upgrade'), onPress: () => go.to('Plan') }}
-        />
-      )}
+      {days > historyDays && <UpgradeBanner reason={t('analytics.history', { count: historyDays })} />}
       <Segmented
         label={t('analytics.view')}
         options={VIEWS.map((value) => ({ value, label: t(`analytics.${value}`) }))}

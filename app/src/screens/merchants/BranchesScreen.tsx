@@ -1,8 +1,9 @@
 import { PLANS } from '@stamp/core/rules/plans'
 import type { ReactElement } from 'react'
-import { Banner, Button, EmptyState, Screen, Tray } from '../../components'
+import { Button, EmptyState, Screen, Tray } from '../../components'
 import { t } from '../../i18n'
 import { go } from '../../navigation/go'
+import { UpgradeBanner } from '../billing/UpgradeBanner'
 import { BranchRow } from './BranchRow'
 import { OwnShop, type Shop } from './OwnShop'
 
@@ -12,14 +13,7 @@ function Branches({ shop: { branches, planTier } }: { shop: Shop }): ReactElemen
     branches.length < limit ? (
       <Button icon="plus" label={t('merchants.branches.add')} onPress={() => go.to('BranchEditor')} />
     ) : (
-      <Banner
-        message={t('merchants.branches.full')}
-        action={
-          planTier === 'pro'
-            ? undefined
-            : { label: t('merchants.branches.upgrade'), onPress: () => go.to('Plan') }
-        }
-      />
+      <UpgradeBanner reason={t('merchants.branches.full')} canUpgrade={limit < PLANS.pro.branches} />
     )
   return (
     <Screen

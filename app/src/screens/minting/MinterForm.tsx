@@ -7,11 +7,12 @@ import { Banner, Button, confirm, Screen, Text, useAppForm } from '../../compone
 import { t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { act, failure, toast } from '../../state'
+import { UpgradeBanner } from '../billing/UpgradeBanner'
 import { changesOf, draftOf, fieldsOf, newDraft, problemsOf, type Draft, type StoredTemplate } from './draft'
 import { MinterFields } from './MinterFields'
+import { planObstacle } from './plan-obstacle'
 import { DraftArt, Preview } from './Preview'
 import { TypeField } from './TypeField'
-import { planObstacle, UpgradeBanner } from './UpgradeBanner'
 
 interface MinterFormProps {
   merchantId: string

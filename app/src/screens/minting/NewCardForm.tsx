@@ -7,9 +7,10 @@ import { useWatch } from 'react-hook-form'
 import { Button, ChoiceField, Screen, Stepper, Text, TextField, useAppForm } from '../../components'
 import { t } from '../../i18n'
 import { act, toast } from '../../state'
+import { UpgradeBanner } from '../billing/UpgradeBanner'
 import { CardPreview } from './CardPreview'
+import { planObstacle } from './plan-obstacle'
 import { TemplatePicker } from './TemplatePicker'
-import { planObstacle, UpgradeBanner } from './UpgradeBanner'
 
 const REWARD_SOURCES = ['newCoupon', 'existing'] as const
 const USUAL_STAMPS = 10

@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react'
 import { Banner, Button, Input, ProgressBar, Stepper } from '../../components'
 import { ItemRow, StampSeal } from '../../components/art'
 import { t } from '../../i18n'
-import { go } from '../../navigation/go'
 import type { Failure } from '../../state'
+import { UpgradeBanner } from '../billing/UpgradeBanner'
 import { ItemChooser } from './ItemChooser'
 import { progressText, unitsText } from './texts'
 import type { Handout } from './useTill'
@@ -38,7 +38,7 @@ export function CustomerVerdict(props: CustomerVerdictProps): ReactElement {
     setChoosing(false)
   }
 
-  const canUpgrade = failure?.code === 'quota-spent' && setup.deviceLabel === null
+  const isOwner = setup.deviceLabel === null
   return (
     <Verdict
       mark={<StampSeal size={40} category={setup.category} />}
@@ -70,12 +70,10 @@ export function CustomerVerdict(props: CustomerVerdictProps): ReactElement {
           maxLength={TILL.noteLength}
         />
       )}
-      {failure && (
-        <Banner
-          tone="error"
-          message={failure.message}
-          action={canUpgrade ? { label: t('till.upgrade'), onPress: () => go.to('Plan') } : undefined}
-        />
+      {failure?.code === 'quota-spent' ? (
+        <UpgradeBanner reason={t('till.quotaSpent')} canUpgrade={isOwner} />
+      ) : (
+        failure && <Banner tone="error" message={failure.message} />
       )}
       {item && (
         <Button

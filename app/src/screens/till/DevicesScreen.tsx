@@ -16,8 +16,8 @@ import {
   useAppForm,
 } from '../../components'
 import { formatDate, formatDuration, t } from '../../i18n'
-import { go } from '../../navigation/go'
 import { act, toast, useNow, useRead, type Outcome } from '../../state'
+import { UpgradeBanner } from '../billing/UpgradeBanner'
 import { BranchScreen } from './BranchScreen'
 
 interface LabelDialogProps {
@@ -156,13 +156,9 @@ function BranchDevices({ id, branchId }: { id: string; branchId: string }): Reac
             {items.length < limit ? (
               <Button icon="plus" label={t('till.devices.pair')} onPress={() => setOpen({ is: 'naming' })} />
             ) : (
-              <Banner
-                message={t('till.devices.full')}
-                action={
-                  limit < PLANS.pro.devicesPerBranch
-                    ? { label: t('till.upgrade'), onPress: () => go.to('Plan') }
-                    : undefined
-                }
+              <UpgradeBanner
+                reason={t('till.devices.full')}
+                canUpgrade={limit < PLANS.pro.devicesPerBranch}
               />
             )}
           </>
