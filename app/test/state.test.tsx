@@ -2,7 +2,7 @@ import { describe, expect, jest, test } from '@jest/globals'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act as inReact, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Button, Loaded, Text } from '../src/components'
-import { accountFile, act, refreshReads, useRead } from '../src/state'
+import { accountFile, act, refreshReads, useNow, useRead, useWhileVisible } from '../src/state'
 import { readAccountTexts, wipeAccountStorage } from '../src/state/account-storage'
 import { closeOfflineCache, openOfflineCache, saveAnswer, savedAnswer } from '../src/state/offline-cache'
 import { Focus } from '../src/state/visibility'
@@ -79,6 +79,29 @@ describe('a read', () => {
     await inReact(async () => fireEvent.press(screen.getByText('Try again')))
     await screen.findByText('marlow')
   })
+})
+
+test('a screen is not drawn again for being covered, and its clock and effects stop until it returns', async () => {
+  const [drawn, stop] = [jest.fn(), jest.fn()]
+  const start = jest.fn(() => stop)
+  function Clock() {
+    drawn(useNow().getTime())
+    useWhileVisible(start)
+    return null
+  }
+  const clock = <Clock />
+  const { rerender } = renderScreen(<Focus value>{clock}</Focus>)
+  async function show(focused: boolean, forMs: number) {
+    rerender(<Focus value={focused}>{clock}</Focus>)
+    await inReact(() => jest.advanceTimersByTimeAsync(forMs))
+    return [drawn, start, stop].map(({ mock }) => mock.calls.length)
+  }
+  expect(await show(false, 1000)).toEqual([1, 1, 1])
+  expect(await show(true, 1000)).toEqual([1, 2, 1])
+  expect(await show(false, 600_000)).toEqual([1, 2, 2])
+  expect(await show(true, 0)).toEqual([2, 3, 2])
+  expect(drawn).toHaveBeenLastCalledWith(Date.now())
+  expect(await show(true, 60_000)).toEqual([3, 3, 2])
 })
 
 describe('what is saved on the phone', () => {

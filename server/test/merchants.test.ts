@@ -1,7 +1,7 @@
 import { PLAN_TIERS } from '@stamp/core/rules/plans'
 import sharp from 'sharp'
 import { io } from 'socket.io-client'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
 import { Api } from '../src/stand-in/client'
 import { branchFields, lapse, visit } from './support/shops'
 import { LISBON, useWorld } from './support/world'
@@ -77,6 +77,42 @@ describe('a shop', () => {
     await visit(await world.player(), { branchId: branch.id, place: LISBON })
     expect(await visited).toBe('changed')
     socket.close()
+  })
+
+  test('tells every socket of a write but the writer’s, and that one of anyone else’s', async () => {
+    const { owner, merchantId: id, ...shop } = await world.shop()
+    const { realtime } = world.server.services
+    realtime.broadcast()
+    async function listen() {
+      const socket = io(world.url, { auth: { token: owner.token }, transports: ['websocket'] })
+      await new Promise<void>((resolve) => socket.once('connect', resolve))
+      const changed = vi.fn()
+      return { socket: socket.on('changed', changed), changed }
+    }
+    const [writer, other] = [await listen(), await listen()]
+    const rename = (name: string, socketId = '') =>
+      owner.call('PATCH /merchants/:id', { id, name }, { headers: { 'Socket-Id': socketId } })
+    /** Events arrive in order, so a later one shows that none is still on its way. */
+    async function whoWasTold() {
+      const both = [writer, other]
+      const marks = both.map(({ socket }) => new Promise((resolve) => socket.once('granted', resolve)))
+      realtime.broadcast()
+      realtime.io.emit('granted', {} as never)
+      await Promise.all(marks)
+      const told = both.map(({ changed }) => changed.mock.calls.length > 0)
+      for (const { changed } of both) changed.mockClear()
+      return told
+    }
+
+    await rename('Alone', writer.socket.id)
+    expect(await whoWasTold()).toEqual([false, true])
+    await Promise.all([rename('With a visitor', writer.socket.id), visit(await world.player(), shop)])
+    expect(await whoWasTold()).toEqual([true, true])
+    await Promise.all([rename('One', writer.socket.id), rename('Two', other.socket.id)])
+    expect(await whoWasTold()).toEqual([true, true])
+    await rename('A room is no socket', `merchant:${id}`)
+    expect(await whoWasTold()).toEqual([true, true])
+    for (const { socket } of [writer, other]) socket.close()
   })
 })
 

@@ -82,7 +82,7 @@ export function Screen({
   const refreshControl = usePullToRefresh(onRefresh)
   const [footerHeight, setFooterHeight] = useState(0)
 
-  const visible = useIsVisible()
+  const visible = useIsVisible(onBack !== undefined)
   useEffect(() => (visible && onBack ? onBackButton(onBack) : undefined), [visible, onBack])
 
   const goBack = onBack ?? (navigation && !inTabs ? () => navigation.goBack() : undefined)

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@stamp/core/rules/dates'
-import { useEffect, useState } from 'react'
+import { useCallback, useState } from 'react'
 import { currentStatus, useStatus } from './store'
-import { useIsVisible } from './visibility'
+import { useWhileVisible } from './visibility'
 
 /** The time on the server's clock, which decides everything. */
 export function serverNow(): Date {
@@ -10,20 +10,16 @@ export function serverNow(): Date {
 
 /** `serverNow`, drawn again at an interval while the screen can be seen. */
 export function useNow(everyMs: number = MINUTE_MS): Date {
-  const visible = useIsVisible()
   const offsetMs = useStatus((status) => status.clockOffsetMs)
-  const [phoneTime, setPhoneTime] = useState(Date.now)
+  const [read, setRead] = useState(() => ({ phoneTime: Date.now(), offsetMs }))
 
-  useEffect(() => {
-    if (!visible) return
-    const tick = (): void => setPhoneTime(Date.now())
-    const catchUp = setTimeout(tick)
-    const timer = setInterval(tick, everyMs)
-    return () => {
-      clearTimeout(catchUp)
-      clearInterval(timer)
-    }
-  }, [visible, everyMs, offsetMs])
+  useWhileVisible(
+    useCallback(() => {
+      const leftMs = offsetMs === read.offsetMs ? read.phoneTime + everyMs - Date.now() : 0
+      const timer = setTimeout(() => setRead({ phoneTime: Date.now(), offsetMs }), Math.min(leftMs, everyMs))
+      return () => clearTimeout(timer)
+    }, [read, everyMs, offsetMs]),
+  )
 
-  return new Date(phoneTime + offsetMs)
+  return new Date(read.phoneTime + offsetMs)
 }

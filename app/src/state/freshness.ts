@@ -23,17 +23,30 @@ export function useKeptFresh(endpoint: Endpoint, call: Call | null, refetch: () 
 
   useEffect(() => {
     if (cacheKey === null) return
+    const isDue = (hasReturned: boolean): boolean => {
+      const entry = store.getState().api.queries[cacheKey]
+      if (!isVisible() || !entry?.startedTimeStamp || entry.status === QueryStatus.pending) return false
+      if (isFixed && !entry.error) return false
+      const isOld = entry.error !== undefined || Date.now() - entry.startedTimeStamp > FRESH_FOR_MS
+      return (hasReturned && isOld) || !askedIn(currentStatus().epoch).has(cacheKey)
+    }
     let wasVisible = false
+    let timer: ReturnType<typeof setTimeout> | undefined
     const check = (): void => {
       const hasReturned = !wasVisible
       wasVisible = isVisible()
-      const entry = store.getState().api.queries[cacheKey]
-      if (!wasVisible || !entry?.startedTimeStamp || entry.status === QueryStatus.pending) return
-      if (isFixed && !entry.error) return
-      const isOld = entry.error !== undefined || Date.now() - entry.startedTimeStamp > FRESH_FOR_MS
-      if ((hasReturned && isOld) || !askedIn(currentStatus().epoch).has(cacheKey)) refetch()
+      if (!isDue(hasReturned)) return
+      // A moment later, so that a write's own outcome is drawn first, and a screen that it closes reads nothing.
+      timer ??= setTimeout(() => {
+        timer = undefined
+        if (isDue(hasReturned)) refetch()
+      })
     }
     check()
-    return subscribe(check)
+    const unsubscribe = subscribe(check)
+    return () => {
+      clearTimeout(timer)
+      unsubscribe()
+    }
   }, [cacheKey, isFixed, isVisible, subscribe, refetch])
 }

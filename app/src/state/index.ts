@@ -10,7 +10,7 @@ export { readOnce, usePagedRead, useRead, type PagedRead, type Read } from './re
 export { serverUrl } from './request'
 export { endSession, signOut, startSession, useMe } from './session'
 export { toast } from './toasts'
-export { useIsVisible, useOnline } from './visibility'
+export { useIsVisible, useOnline, useWhileVisible } from './visibility'
 
 /** Reads again whatever can be seen now, and the rest when it is next seen. */
 export function refreshReads(): void {

@@ -1,10 +1,11 @@
 // The player's position lives in memory only, and is watched only while a screen that shows it is seen.
 import { MINUTE_MS } from '@stamp/core/rules/dates'
 import { VAGUEST_FIX_M, type Fix } from '@stamp/core/rules/position'
-import { useEffect, useSyncExternalStore } from 'react'
+import { useCallback, useSyncExternalStore } from 'react'
+import { shallowEqual } from 'react-redux'
 import { watchLocation } from '../device/location'
 import type { LocationAccess } from '../device/location-access'
-import { useIsVisible } from './visibility'
+import { useWhileVisible } from './visibility'
 
 const WAIT_MS = { forAnyFix: 12_000, forSharperFix: 3000 }
 const FORGET_AFTER_MS = 10 * MINUTE_MS
@@ -50,7 +51,7 @@ export function relocate(): void {
     },
     (fix) => {
       isLive = true
-      real = { ...real, fix }
+      if (!shallowEqual(fix, real.fix)) real = { ...real, fix }
       announce()
     },
   )
@@ -70,6 +71,13 @@ function resume(): void {
   relocate()
 }
 
+function joinWatchers(): () => void {
+  if (++watchers === 1) resume()
+  return () => {
+    if (--watchers === 0) pause()
+  }
+}
+
 /** For the demo, whose visitors walk without moving. */
 export function pretendPosition(fix: Fix | null): void {
   pretended = fix && { access: 'precise', fix }
@@ -79,14 +87,7 @@ export function pretendPosition(fix: Fix | null): void {
 
 /** With `watch` off it gives the last known position, and neither prompts nor wakes the GPS. */
 export function usePosition(watch = true): Position {
-  const wanted = useIsVisible() && watch
-  useEffect(() => {
-    if (!wanted) return
-    if (++watchers === 1) resume()
-    return () => {
-      if (--watchers === 0) pause()
-    }
-  }, [wanted])
+  useWhileVisible(useCallback(() => (watch ? joinWatchers() : undefined), [watch]))
   return useSyncExternalStore(subscribe, current)
 }
 

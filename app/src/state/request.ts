@@ -30,7 +30,10 @@ export function serverUrl(path: string): string {
 }
 
 /** Splits one flat input into the path, the query and the body. */
-function prepare({ route, input, idempotencyKey, picture }: Call, token?: string): [string, RequestInit] {
+function prepare(
+  { route, input, idempotencyKey, picture }: Call,
+  { session, socketId }: Status,
+): [string, RequestInit] {
   const [method, pattern = ''] = route.split(' ')
   const fields = new Map(Object.entries(input).filter(([, value]) => value !== undefined))
   const path = pattern.replace(/:(\w+)/g, (_, name: string) => {
@@ -43,8 +46,9 @@ function prepare({ route, input, idempotencyKey, picture }: Call, token?: string
     ? ''
     : new URLSearchParams([...fields].map(([name, value]) => [name, String(value)])).toString()
   const headers = {
-    ...(token && { Authorization: `Bearer ${token}` }),
+    ...(session && { Authorization: `Bearer ${session.token}` }),
     ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+    ...(method !== 'GET' && socketId && { 'Socket-Id': socketId }),
     ...(method !== 'GET' && { 'Content-Type': picture ? 'application/octet-stream' : 'application/json' }),
   }
   const body = sendsJson ? JSON.stringify(Object.fromEntries(fields)) : picture
@@ -60,9 +64,9 @@ function refusalIn(body: RefusalBody): Failure {
 /** A proxy's or a captive portal's page is not the server answering, so it counts as offline. */
 async function exchange(
   call: Call,
-  token?: string,
+  status: Status,
 ): Promise<{ outcome: Outcome<unknown>; date?: string | null }> {
-  const [url, init] = prepare(call, token)
+  const [url, init] = prepare(call, status)
   const abort = new AbortController()
   const timer = setTimeout(() => abort.abort(), call.picture ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS)
   try {
@@ -80,7 +84,7 @@ async function exchange(
 /** The one place where the app talks to the server over HTTP. */
 export async function request(store: StoreAccess, call: Call): Promise<Outcome<unknown>> {
   const token = statusIn(store).session?.token
-  const { outcome, date } = await exchange(call, token)
+  const { outcome, date } = await exchange(call, statusIn(store))
   // A reply that outlives its session must not reach whoever is signed in now.
   if (statusIn(store).session?.token !== token) return failure('signed-out')
 

@@ -3,7 +3,7 @@ import { createContext, use } from 'react'
 import { io, type Socket } from 'socket.io-client'
 import { probeServer } from './connection'
 import { request, serverUrl } from './request'
-import { wentStale, type Status } from './status'
+import { statusChanged, wentStale, type Status } from './status'
 import { currentStatus, store, watchStatus } from './store'
 
 /** A burst of `changed` events causes one round of reads. */
@@ -42,7 +42,10 @@ export function keepConnected(socket: AppSocket): () => void {
   // The refusal says whether the session ended or the account was suspended, and ends it here.
   const askWhy = (): void => void request(store, { route: 'GET /me', input: {} })
 
-  socket.on('connect', markStale)
+  socket.on('connect', () => {
+    store.dispatch(statusChanged({ socketId: socket.id }))
+    markStale()
+  })
   socket.on('changed', markStale)
   socket.on('signed-out', askWhy)
 

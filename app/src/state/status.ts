@@ -23,6 +23,8 @@ export interface Status {
   /** Grows whenever the server's data may have changed. A read from an earlier epoch is stale. */
   epoch: number
   clockOffsetMs: number
+  /** Sent with writes, so that the socket does not repeat what their replies have said. */
+  socketId?: string
 }
 
 const initialState: Status = {

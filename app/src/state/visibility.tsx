@@ -1,6 +1,7 @@
 import {
   createContext,
   use,
+  useEffect,
   useLayoutEffect,
   useState,
   useSyncExternalStore,
@@ -57,10 +58,31 @@ export function useIsFocused(): boolean {
   return useSyncExternalStore(subscribe, isFocused)
 }
 
-/** False while the screen is covered or the app is in the background. */
-export function useIsVisible(): boolean {
+/** False while the screen is covered or the app is in the background, and for as long as it does not matter. */
+export function useIsVisible(matters = true): boolean {
   const { subscribe, isVisible } = useVisibility()
-  return useSyncExternalStore(subscribe, isVisible)
+  return useSyncExternalStore(subscribe, () => matters && isVisible())
+}
+
+/** An effect that runs only while the screen is seen, without drawing it again. A new `start` runs it afresh. */
+export function useWhileVisible(start: () => (() => void) | undefined): void {
+  const { subscribe, isVisible } = useVisibility()
+  useEffect(() => {
+    let isRunning = false
+    let stop: (() => void) | undefined
+    const follow = (shouldRun: boolean): void => {
+      if (shouldRun === isRunning) return
+      isRunning = shouldRun
+      if (shouldRun) stop = start()
+      else stop?.()
+    }
+    follow(isVisible())
+    const unsubscribe = subscribe(() => follow(isVisible()))
+    return () => {
+      unsubscribe()
+      follow(false)
+    }
+  }, [start, subscribe, isVisible])
 }
 
 /** Whether the server answered the last request. */

@@ -5,7 +5,10 @@ import type { Grant } from './inventory'
 import type { FeedEvent, ReactionInput } from './party'
 
 export interface ServerEvents {
-  /** Something this client can read has changed; reading it again over REST shows what. */
+  /**
+   * Something this client can read has changed; reading it again over REST shows what.
+   * A socket is not told of a write that carried its id in the `Socket-Id` header.
+   */
   changed: () => void
   /** A till has just given this player something. */
   granted: (grant: Grant) => void

@@ -4,7 +4,7 @@ import type { Transaction, Writer } from '../db/database'
 import { sql, type Sql } from '../db/sql'
 import { newId } from '../ids'
 import type { Ports } from '../ports/index'
-import { userRoom, type Realtime } from '../realtime/rooms'
+import { userRoom, type Origin, type Realtime } from '../realtime/rooms'
 import { refuse } from '../refusal'
 import { PLAYER_COLUMNS, savePlayer, type Player } from './player'
 
@@ -17,7 +17,7 @@ export interface Listeners {
   onAccountDeleted?: (tx: Command, player: Player) => Maybe<void>
 }
 
-export type Effect = (realtime: Realtime) => unknown
+export type Effect = (realtime: Realtime, origin?: Origin) => unknown
 
 /**
  * One write, as one transaction. Lock in this order: players, listing or item, templates with a supply,
@@ -96,7 +96,7 @@ export class Command implements Writer {
 
   /** Makes the apps in this room read again. Locked players other than the caller are told anyway. */
   changed(room: string): void {
-    this.afterCommit((realtime) => realtime.changed(room))
+    this.afterCommit((realtime, origin) => realtime.changed(room, origin))
   }
 
   async finish(): Promise<void> {

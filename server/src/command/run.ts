@@ -3,7 +3,7 @@ import type { Logger } from 'pino'
 import type { Database } from '../db/database'
 import { brokenConstraint, isDeadlock } from '../db/errors'
 import type { Ports } from '../ports/index'
-import type { Realtime } from '../realtime/rooms'
+import type { Origin, Realtime } from '../realtime/rooms'
 import { Refusal } from '../refusal'
 import { Command, type Listeners } from './command'
 import { firstAnswer, rememberAnswer, type IdempotencyKey } from './idempotency'
@@ -29,12 +29,13 @@ export type Work<Result> = (tx: Command) => Promise<Result | Refusal>
 export interface CommandOptions {
   callerId?: string
   idempotency?: IdempotencyKey
+  origin?: Origin
 }
 
 async function commitOnce<Result>(
   { db, ports, features, realtime, log }: CommandServices,
   work: Work<Result>,
-  { callerId, idempotency }: CommandOptions,
+  { callerId, idempotency, origin }: CommandOptions,
 ): Promise<Result> {
   const { tx, result } = await db.transaction(async (transaction) => {
     const tx = new Command(transaction, ports, features, callerId ?? null)
@@ -44,8 +45,8 @@ async function commitOnce<Result>(
     return { tx, result }
   })
   for (const effect of tx.effects) {
-    Promise.resolve(realtime)
-      .then(effect)
+    Promise.resolve()
+      .then(() => effect(realtime, origin))
       .catch((err: unknown) => log.error({ err }, 'an effect failed after its commit'))
   }
   if (result instanceof Refusal) throw result

@@ -4,6 +4,7 @@ import type { Route } from '@stamp/core/contract/route'
 import type { Request, RequestHandler, Response } from 'express'
 import type { IdempotencyKey } from '../command/idempotency'
 import { runCommand, type Work } from '../command/run'
+import { originOf } from '../realtime/sockets'
 import { refuse } from '../refusal'
 import { readJson, readPicture } from './bodies'
 import { admit, authenticate, standAtTill, type DeviceCaller, type UserCaller } from './callers'
@@ -79,7 +80,8 @@ export function dispatch(
       const command = (work: Work<unknown>): Promise<unknown> => {
         const content = routeKey + JSON.stringify(input) + (route.takesPicture ? hash('sha256', picture) : '')
         const idempotency = callerId && !route.secret ? idempotencyKey(request, callerId, content) : undefined
-        return runCommand(services, work, { callerId, idempotency })
+        const origin = identity ? originOf(identity, request.get('Socket-Id')) : undefined
+        return runCommand(services, work, { callerId, idempotency, origin })
       }
       return handler({ input, caller, now, db, command, picture, services })
     }

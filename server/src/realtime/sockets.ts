@@ -1,7 +1,7 @@
 import { authenticate, type DeviceCaller, type UserCaller } from '../http/callers'
 import type { AppSocket, Services } from '../http/feature'
 import { toRefusal } from '../http/failures'
-import { deviceRoom, merchantRoom, sessionRoom, userRoom } from './rooms'
+import { deviceRoom, merchantRoom, sessionRoom, userRoom, type Origin } from './rooms'
 
 function roomsOf(caller: UserCaller | DeviceCaller): string[] {
   const own =
@@ -9,6 +9,13 @@ function roomsOf(caller: UserCaller | DeviceCaller): string[] {
       ? [userRoom(caller.userId), sessionRoom(caller.tokenHash)]
       : [deviceRoom(caller.deviceId)]
   return caller.merchantId ? [...own, merchantRoom(caller.merchantId)] : own
+}
+
+/** Excludes the names of rooms, which all have a colon. */
+const SOCKET_ID = /^[\w-]{1,64}$/
+
+export function originOf(caller: UserCaller | DeviceCaller, socketId = ''): Origin | undefined {
+  return SOCKET_ID.test(socketId) ? { socketId, rooms: roomsOf(caller) } : undefined
 }
 
 /** Lets in only sockets with a live token, and puts each in its own rooms. */

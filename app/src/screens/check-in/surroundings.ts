@@ -3,15 +3,15 @@ import { HOUR_MS } from '@stamp/core/rules/dates'
 import { distanceM, type Point } from '@stamp/core/rules/distance'
 import { LIMITS } from '@stamp/core/rules/limits'
 import { CHECK_IN_RADIUS_M, VAGUEST_FIX_M, type Fix } from '@stamp/core/rules/position'
-import { useEffect } from 'react'
+import { useCallback } from 'react'
 import {
   refreshReads,
   serverNow,
-  useIsVisible,
   useMe,
   useOnline,
   usePagedRead,
   useRead,
+  useWhileVisible,
   type PagedRead,
   type Read,
 } from '../../state'
@@ -58,15 +58,16 @@ function cellOf({ lat, lng }: Point): Point {
 function useStreak(localZone: string | undefined): Read<Standing> {
   const timeZone = localZone === useMe().timeZone ? undefined : localZone
   const streak = useRead('GET /streak', { timeZone }, { keepPrevious: true })
-  const isVisible = useIsVisible()
-  const { endsAt, now: readAt } = streak.data ?? {}
+  const { data } = streak
 
-  useEffect(() => {
-    if (!isVisible || !endsAt) return
-    const left = Math.min(48 * HOUR_MS, Math.max(0, Date.parse(endsAt) - serverNow().getTime()))
-    const timer = setTimeout(refreshReads, left + JUST_AFTER_MS)
-    return () => clearTimeout(timer)
-  }, [isVisible, endsAt, readAt])
+  useWhileVisible(
+    useCallback(() => {
+      if (!data) return
+      const left = Math.min(48 * HOUR_MS, Math.max(0, Date.parse(data.endsAt) - serverNow().getTime()))
+      const timer = setTimeout(refreshReads, left + JUST_AFTER_MS)
+      return () => clearTimeout(timer)
+    }, [data]),
+  )
   return streak
 }
 

@@ -13,7 +13,7 @@ export function markSeen(stacks: readonly Stack[]): void {
 
 /** Marks outlast a look at one of the items, and go when the player leaves for another tab. */
 export function useSeenOnLeaving(stacks: readonly Stack[]): void {
-  const visible = useIsVisible()
+  const visible = useIsVisible(stacks.some((stack) => stack.isNew))
   const leave = useEffectEvent(() => {
     const screen = navigator.getCurrentRoute()?.name ?? ''
     if (isTab(screen) && screen !== 'Inventory') markSeen(stacks)

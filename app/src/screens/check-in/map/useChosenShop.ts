@@ -16,7 +16,7 @@ export interface Choice {
 export function useChosenShop(around: Surroundings, linkedId: string | undefined): Choice {
   const [pin, choose] = useState<Pin | null>(null)
   const [spotlight, setSpotlight] = useState<Pin | null>(null)
-  const isVisible = useIsVisible()
+  const hasLinkInView = useIsVisible(linkedId !== undefined)
   const known = around.shops.find(({ id }) => id === pin?.id)
   const shop = known ?? (pin && toShop(pin, around.fix, around.today))
 
@@ -52,7 +52,7 @@ export function useChosenShop(around: Surroundings, linkedId: string | undefined
     else if (link.error) toast(link.error.message, 'error')
     navigation?.setParams({ branchId: undefined })
   })
-  const hasLinkSettled = isVisible && linkedId !== undefined && (linked ?? link.error) !== undefined
+  const hasLinkSettled = hasLinkInView && (linked ?? link.error) !== undefined
   useEffect(() => {
     if (hasLinkSettled) followLink()
   }, [hasLinkSettled])
