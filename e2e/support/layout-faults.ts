@@ -24,10 +24,8 @@ export function layoutFaults(): string[] {
     if (!hasRole) faults.add(`No role: ${element.outerHTML.slice(0, 160)}`)
     if (nameOf(element) === '') faults.add(`No name: ${element.outerHTML.slice(0, 160)}`)
     checkEdges(element)
-    // A month's seven columns cannot each be 44 wide on the smallest phones.
-    const narrowest = Math.min(TOUCH, element.closest('[data-testid="month"]') ? innerWidth / 8 : TOUCH)
     const { offsetWidth: width, offsetHeight: height } = element
-    if (width < narrowest || height < TOUCH) faults.add(`Only ${width} × ${height}: ${nameOf(element)}`)
+    if (width < TOUCH || height < TOUCH) faults.add(`Only ${width} × ${height}: ${nameOf(element)}`)
   }
 
   /** Chips and the map are meant to run past the edge. */

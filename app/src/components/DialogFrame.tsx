@@ -37,7 +37,7 @@ export function DialogFrame({ title, onClose, children, footer }: DialogProps): 
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </BesideKeyboard>
-      <ToastHost />
+      <ToastHost overDialog />
     </Layer>
   )
 }

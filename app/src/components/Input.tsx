@@ -5,6 +5,7 @@ import { t } from '../i18n'
 import { makeStyles, useTheme } from '../theme'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
+import { useIsCramped } from './room'
 import { MAX_FONT_SCALE } from './Text'
 
 export interface InputProps extends TextInputProps {
@@ -65,10 +66,11 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const styles = useStyles()
+  const isCramped = useIsCramped()
   return (
     <Input
       label={label}
-      placeholder={label}
+      placeholder={isCramped ? t('common.search') : label}
       value={value}
       onChangeText={onChange}
       role="searchbox"

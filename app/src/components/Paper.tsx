@@ -21,7 +21,7 @@ export function Paper({
   return (
     <View style={styles.sheet}>
       <ThemeProvider name="light">
-        <Text variant="name" center style={styles.line}>
+        <Text variant="name" center numberOfLines={2} style={styles.line}>
           {title}
         </Text>
         <Text tone="muted" center style={styles.line}>

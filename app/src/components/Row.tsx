@@ -32,7 +32,7 @@ export interface RowProps extends AccessibilityProps {
 /** What a row keeps for its art and its texts. An action that does not fit beside them goes below. */
 const KEPT = { art: 90, texts: 86 }
 /** A value may take about a quarter of the column. A longer one goes under the subtitle. */
-const COLUMN_PER_VALUE_LETTER = 29
+const COLUMN_PER_VALUE_LETTER = 30
 
 export function Row(props: RowProps): ReactElement {
   const {

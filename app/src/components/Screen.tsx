@@ -15,6 +15,7 @@ import { IconButton } from './IconButton'
 import { InTabsContext, useBottomClearance } from './insets'
 import { useColumnWidth } from './room'
 import { Text, TITLE_SCALE_LIMIT } from './Text'
+import { ToastFloor } from './ToastFloor'
 import type { PressHandler } from './usePress'
 import { usePullToRefresh } from './usePullToRefresh'
 
@@ -37,8 +38,8 @@ interface ScreenProps {
   children?: ReactNode
 }
 
-/** A title's average letter, as a share of its font size. */
-const LETTER_WIDTH = 0.56
+/** A letter of a wide title, as a share of its font size. */
+const LETTER_WIDTH = 0.64
 
 function Header({
   title = '',
@@ -117,6 +118,7 @@ export function Screen({
         >
           {form?.problem !== undefined && <Banner tone="error" message={form.problem} />}
           {footer}
+          <ToastFloor height={footerHeight} />
         </AboveKeyboard>
       )}
       {form && navigation && <LeaveGuard form={form} />}

@@ -1,22 +1,26 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { AboveKeyboard } from '../device/keyboard'
 import { useToast } from '../state/toasts'
 import { makeStyles, TAB_BAR } from '../theme'
 import { Icon } from './Icon'
 import { useBottomGap } from './insets'
 import { Text } from './Text'
+import { useToastFloor } from './ToastFloor'
 import { createTopmost } from './topmost'
 
 const ICONS = { success: 'check-circle', error: 'alert-circle', info: 'info' } as const
 
+/** A toast stays on the screen however much of it a sheet takes. */
+const HIGHEST_FLOOR = 0.75
+
 const useIsTopmost = createTopmost()
 
 /** Taps pass through a toast, so it never stands between the player and a button. */
-export function ToastHost(): ReactElement {
+export function ToastHost({ overDialog }: { overDialog?: boolean }): ReactElement {
   const styles = useStyles()
-  // Clear of the tab bar, and of the main button that other screens have in its place.
-  const bottom = useBottomGap() + TAB_BAR.height
+  const floor = Math.min(useToastFloor(), useWindowDimensions().height * HIGHEST_FLOOR)
+  const bottom = Math.max(useBottomGap() + TAB_BAR.height, overDialog ? 0 : floor)
   const toast = useToast()
   const isTopmost = useIsTopmost()
   return (

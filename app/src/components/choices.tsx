@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
+import { useFontScale } from '../device/text-size'
 import { makeStyles } from '../theme'
-import { useIsCramped } from './room'
+import { useColumnWidth, useIsCramped } from './room'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -18,8 +19,9 @@ interface ChoiceProps<Value> {
   onChange: (value: Value) => unknown
 }
 
-/** Fits a dialog on the smallest phone. */
 const WIDEST_CHIP = 250
+/** What a dialog's margins and padding take of the column. */
+const DIALOG_EDGES = 70
 
 function Chip({
   label,
@@ -31,12 +33,13 @@ function Chip({
   onPress: () => unknown
 }): ReactElement {
   const styles = useStyles()
+  const maxWidth = Math.min(WIDEST_CHIP * useFontScale(), useColumnWidth() - DIALOG_EDGES)
   return (
     <Touchable
       role="radio"
       aria-checked={chosen}
       onPress={onPress}
-      style={[styles.chip, chosen && styles.chosenChip]}
+      style={[styles.chip, { maxWidth }, chosen && styles.chosenChip]}
     >
       <Text variant="chip" tone="accent" numberOfLines={2} center>
         {label}
@@ -121,7 +124,6 @@ const useStyles = makeStyles(({ color, radius, size, space }) => ({
   chip: {
     minHeight: size.touch,
     minWidth: size.touch,
-    maxWidth: WIDEST_CHIP,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 14,

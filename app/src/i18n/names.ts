@@ -26,8 +26,11 @@ export function rankName(rankIndex: number): string {
   return t(`rank.${(RANKS[rankIndex] ?? RANKS[0]).key}`)
 }
 
-/** `America/New_York` as "New York" or "Nueva York". */
+/** `America/New_York` as "New York" or "Nueva York". A zone at sea has only its offset. */
 export function zonePlace(timeZone: string): string {
+  // The sign in `Etc/GMT+3` is the reverse of the usual one.
+  const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/.exec(timeZone) ?? []
+  if (hours) return `UTC${sign === '+' ? '−' : '+'}${hours}`
   const place = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ')
   return currentLanguage() === 'es' ? (zonePlaces[place] ?? place) : place
 }

@@ -73,7 +73,7 @@ export default function LeafletMap({
   const uncover = useEffectEvent(
     () => reveal && map?.panInside(nearestCopy(map, reveal), clearOfEdges(map, MARKER_SIZE)),
   )
-  useEffect(() => void uncover(), [reveal?.lat, reveal?.lng])
+  useEffect(() => void uncover(), [reveal?.lat, reveal?.lng, top, bottom])
 
   const press = useEffectEvent((lat: number, lng: number) => onPress?.({ lat, lng }))
   useEffect(() => {

@@ -69,7 +69,7 @@ export function MapCanvas({ camera, me, markers, reveal, inset, onPress }: MapCa
   useEffect(() => {
     if (lat === undefined || lng === undefined) return
     return afterPadding(() => map.current?.animateCamera({ center: coordinate({ lat, lng }) }))
-  }, [lat, lng])
+  }, [lat, lng, inset?.top, inset?.bottom])
 
   useEffect(() => {
     if (isReady) return afterPadding(() => map.current?.animateToRegion(region(camera)))

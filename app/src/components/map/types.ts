@@ -28,7 +28,7 @@ export interface MapCanvasProps {
   /** The player, with the check-in radius round them. */
   me: Point | null
   markers: MapMarker[]
-  /** Brought out from under the covered edges whenever it changes. */
+  /** Brought out from under the covered edges whenever it or they change. */
   reveal?: Point | null
   /** The edges that other parts cover. */
   inset?: { top: number; bottom: number }

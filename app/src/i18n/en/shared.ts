@@ -12,6 +12,7 @@ export const shared = {
     showMore: 'Show more',
     all: 'All',
     clear: 'Clear',
+    search: 'Search',
     loading: 'Loading',
     more: 'More: {{label}}',
     fewer: 'Fewer: {{label}}',

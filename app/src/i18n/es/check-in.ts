@@ -47,7 +47,7 @@ export const checkIn: Translation<typeof english> = {
   },
   action: {
     checkIn: 'Hacer check-in',
-    checkInFor: 'Hacer check-in · +{{xp}} XP',
+    checkInFor: 'Check-in · +{{xp}} XP',
     left_one: 'Hoy te queda {{left}} de {{count}} check-in',
     left_other: 'Hoy te quedan {{left}} de {{count}} check-ins',
     closer: 'Acércate {{distance}}',

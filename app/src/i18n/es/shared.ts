@@ -16,6 +16,7 @@ export const shared: Translation<typeof english> = {
     showMore: 'Ver más',
     all: 'Todo',
     clear: 'Borrar',
+    search: 'Buscar',
     loading: 'Cargando',
     more: 'Más: {{label}}',
     fewer: 'Menos: {{label}}',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { IconButton, Pill, Row, Screen, Section, Text, Tray } from '../../components'
+import { Pill, Row, Screen, Section, Text, Tray } from '../../components'
 import { ItemArt, RarityTag } from '../../components/art'
 import { Bob } from '../../components/motion'
 import { itemName, t, joinFacts } from '../../i18n'
@@ -79,12 +79,23 @@ function Details({ item }: { item: KnownItem }): ReactElement {
       <OtherCopies item={item} />
       <Story events={item.story} />
       {merchantId !== null && (
-        <Row
-          icon="map-pin"
-          title={issuerName(item)}
-          subtitle={t('inventory.item.visitShop')}
-          onPress={() => go.to('Merchant', { merchantId })}
-        />
+        <>
+          {' '}
+          <Row
+            icon="map-pin"
+            title={issuerName(item)}
+            subtitle={t('inventory.item.visitShop')}
+            onPress={() => go.to('Merchant', { merchantId })}
+          />
+          <Row
+            icon="alert-triangle"
+            tone="muted"
+            title={t('inventory.item.report')}
+            onPress={() =>
+              go.to('Report', { targetKind: 'item', targetId: item.templateId, name: item.name })
+            }
+          />
+        </>
       )}
     </>
   )
@@ -93,13 +104,6 @@ function Details({ item }: { item: KnownItem }): ReactElement {
 export function ItemScreen({ itemId }: { itemId: string }): ReactElement {
   const read = useItem(itemId)
   const item = read.data
-  const report = item?.merchantId && (
-    <IconButton
-      icon="alert-triangle"
-      label={t('inventory.item.report')}
-      onPress={() => go.to('Report', { targetKind: 'item', targetId: item.templateId, name: item.name })}
-    />
-  )
   const actions = (item?.state === 'owned' || item?.state === 'listed') && (
     <>
       {item.state === 'owned' && <MainAction item={item} />}
@@ -109,7 +113,6 @@ export function ItemScreen({ itemId }: { itemId: string }): ReactElement {
   return (
     <Screen
       title={item ? t(`itemType.${item.type}`) : t('tab.Inventory')}
-      action={report}
       footer={actions}
       onRefresh={read.refetch}
     >

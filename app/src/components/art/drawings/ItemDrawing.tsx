@@ -11,6 +11,7 @@ import { Machine } from './Machine'
 import { Medal } from './Medal'
 import { ExtraPin, Freeze, Potion, TwinSeals } from './PowerUps'
 import { Seal } from './Seal'
+import { Bell, Clover, Compass, HouseNumber, Mask, Moon, SnowGlobe, Sparkler } from './Souvenirs'
 import { Ticket } from './Ticket'
 
 /** An `ItemSummary` fits, and so does a form's unsaved draft. */
@@ -19,7 +20,7 @@ export type Drawable = Pick<ItemSummary, 'type' | 'rarity'> &
 
 interface Details extends DrawingProps {
   category?: Category
-  days?: string
+  platformKey?: string
 }
 
 const BY_TYPE: Record<ItemType, ComponentType<Details>> = {
@@ -39,16 +40,24 @@ const BY_EFFECT: Record<Effect, ComponentType<Details>> = {
   'double-stamps': TwinSeals,
 }
 
-const KEEPSAKES: Partial<Record<string, ComponentType<Details>>> = {
+const BY_KEY: Partial<Record<string, ComponentType<Details>>> = {
   'keepsake-cobblestone': Cobblestone,
   'keepsake-lantern': Lantern,
   'keepsake-weathervane': Weathervane,
   'keepsake-key': Key,
+  'souvenir-fresh-start': Sparkler,
+  'souvenir-carnival': Mask,
+  'souvenir-green-trail': Clover,
+  'souvenir-market-days': Bell,
+  'souvenir-grand-tour': Compass,
+  'souvenir-home-again': HouseNumber,
+  'souvenir-lantern-nights': Moon,
+  'souvenir-shop-small': SnowGlobe,
 } satisfies Partial<Record<PlatformKey, ComponentType<Details>>>
 
 export function ItemDrawing({ item, paint, category }: Details & { item: Drawable }): ReactElement {
   const key = item.platformKey ?? ''
   const byKind = item.type === 'consumable' && item.effect ? BY_EFFECT[item.effect] : BY_TYPE[item.type]
-  const Drawing = KEEPSAKES[key] ?? byKind
-  return <Drawing paint={paint} category={category} days={/^streak-badge-(\d+)$/.exec(key)?.[1]} />
+  const Drawing = BY_KEY[key] ?? byKind
+  return <Drawing paint={paint} category={category} platformKey={key} />
 }

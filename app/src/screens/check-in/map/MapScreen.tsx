@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { HAS_MAP } from '../../../components/map/MapCanvas'
+import { ToastFloor } from '../../../components/ToastFloor'
 import { isBlocked } from '../../../state/position'
 import { makeStyles } from '../../../theme'
 import { Moment } from '../moment/Moment'
@@ -11,19 +12,23 @@ import { ShopList, type ListKind } from './ShopList'
 import { ShopMap } from './ShopMap'
 import { useChosenShop } from './useChosenShop'
 
+/** About what a sheet covers, until one has been measured. */
+const USUAL_SHEET_HEIGHT = 320
+
 export function MapScreen({ branchId }: { branchId?: string }): ReactElement {
   const styles = useStyles()
   const around = useSurroundings()
   const flow = useCheckIn(around.today)
   const choice = useChosenShop(around, branchId)
   const [list, setList] = useState<ListKind | null>(null)
+  const [sheetHeight, setSheetHeight] = useState(USUAL_SHEET_HEIGHT)
   const isDenied = isBlocked(around.access)
   const canMap = HAS_MAP && !isDenied
 
   return (
     <View style={styles.screen}>
       {canMap && list === null ? (
-        <ShopMap around={around} choice={choice} onList={setList} />
+        <ShopMap around={around} choice={choice} sheetHeight={sheetHeight} onList={setList} />
       ) : (
         <ShopList
           around={around}
@@ -39,9 +44,11 @@ export function MapScreen({ branchId }: { branchId?: string }): ReactElement {
           today={around.today}
           flow={flow}
           disabled={isDenied}
+          onHeight={setSheetHeight}
           onClose={choice.clear}
         />
       )}
+      {choice.shop && <ToastFloor height={sheetHeight} />}
       {flow.success && <Moment {...flow.success} onClose={flow.dismiss} />}
     </View>
   )

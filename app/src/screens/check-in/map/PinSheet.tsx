@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon, IconButton, Text, Touchable, useBottomClearance } from '../../../components'
 import { ShopLogo } from '../../../components/art'
+import { useIsCramped } from '../../../components/room'
 import { t } from '../../../i18n'
 import { go } from '../../../navigation/go'
 import { makeStyles, useTheme } from '../../../theme'
@@ -11,13 +12,20 @@ import { MerchantQuests } from '../../quests/MerchantQuests'
 import { CheckInButton } from '../CheckInButton'
 import { whereabouts } from '../words'
 
-type PinSheetProps = ComponentProps<typeof CheckInButton> & { onClose: () => void }
+const HANDLE = { height: 4, margin: 10 }
 
-export function PinSheet({ onClose, ...button }: PinSheetProps): ReactElement {
+interface PinSheetProps extends ComponentProps<typeof CheckInButton> {
+  /** Reports how much of the screen's foot the sheet covers. */
+  onHeight: (height: number) => void
+  onClose: () => void
+}
+
+export function PinSheet({ onHeight, onClose, ...button }: PinSheetProps): ReactElement {
   const styles = useStyles()
   const { size } = useTheme()
   const { top } = useSafeAreaInsets()
   const paddingBottom = useBottomClearance()
+  const isCramped = useIsCramped()
   const { shop } = button
   return (
     <BottomSheet
@@ -31,14 +39,17 @@ export function PinSheet({ onClose, ...button }: PinSheetProps): ReactElement {
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <BottomSheetScrollView
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        onContentSizeChange={(_, height) => onHeight(height + HANDLE.height + 2 * HANDLE.margin)}
+      >
         <View style={styles.header}>
           <Touchable
             accessibilityHint={t('checkIn.map.openShop', { name: shop.merchantName })}
             onPress={() => go.to('Merchant', { merchantId: shop.merchantId })}
             style={styles.shop}
           >
-            <ShopLogo logoUrl={shop.logoUrl} category={shop.category} size={48} />
+            {!isCramped && <ShopLogo logoUrl={shop.logoUrl} category={shop.category} size={48} />}
             <View style={styles.names}>
               <Text variant="name" numberOfLines={2}>
                 {shop.merchantName}
@@ -75,8 +86,8 @@ const useStyles = makeStyles(({ color, radius, space }) => ({
   handle: {
     alignSelf: 'center',
     width: 40,
-    height: 4,
-    marginVertical: 10,
+    height: HANDLE.height,
+    marginVertical: HANDLE.margin,
     borderRadius: radius.pill,
     backgroundColor: color.muted,
   },

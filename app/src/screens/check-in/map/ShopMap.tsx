@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useState, type ReactElement } from 'react'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import {
   Banner,
@@ -15,6 +15,7 @@ import { CATEGORY_ICONS } from '../../../components/art'
 import { MapCanvas } from '../../../components/map/MapCanvas'
 import { PinDisc } from '../../../components/map/PinDisc'
 import type { MapMarker } from '../../../components/map/types'
+import { useFontScale } from '../../../device/text-size'
 import { t } from '../../../i18n'
 import { useOnline } from '../../../state'
 import { makeStyles, useTheme } from '../../../theme'
@@ -27,14 +28,15 @@ import { useAddShop, type ListKind } from './ShopList'
 import { useCamera } from './useCamera'
 import type { Choice } from './useChosenShop'
 
-/** About what the header and an open sheet cover. */
-const COVERED = { top: 110, sheet: 240 }
+/** On a shorter screen, or with larger text, a notice and a sheet together would leave no map. */
+const SHORTEST_FOR_BOTH = 660
 const LOOKS = { near: 'solid', far: 'outline', visited: 'quiet' } as const
 const LAYERS = { visited: 1, far: 2, near: 3, chosen: 4 }
 
 interface ShopMapProps {
   around: Surroundings
   choice: Choice
+  sheetHeight: number
   onList: (kind: ListKind) => void
 }
 
@@ -58,11 +60,13 @@ function markerOf(shop: Shop, choice: Choice): MapMarker {
   }
 }
 
-export function ShopMap({ around, choice, onList }: ShopMapProps): ReactElement {
+export function ShopMap({ around, choice, sheetHeight, onList }: ShopMapProps): ReactElement {
   const styles = useStyles()
-  const { space } = useTheme()
+  const { size, space } = useTheme()
   const { top } = useSafeAreaInsets()
   const clearance = useBottomClearance()
+  const isShort = useWindowDimensions().height / useFontScale() < SHORTEST_FOR_BOTH
+  const [headHeight, setHeadHeight] = useState<number>(size.touch)
   const isOnline = useOnline()
   const addShop = useAddShop()
   const [camera, recentre] = useCamera(around, choice.spotlight)
@@ -77,26 +81,28 @@ export function ShopMap({ around, choice, onList }: ShopMapProps): ReactElement 
           camera={camera}
           me={fix}
           markers={[...shops, ...linked].map((shop) => markerOf(shop, choice))}
-          inset={{ top: top + COVERED.top, bottom: clearance + (choice.shop ? COVERED.sheet : 0) }}
+          inset={{ top: top + space.lg + headHeight, bottom: choice.shop ? sheetHeight : clearance }}
           reveal={choice.shop}
           onPress={choice.clear}
         />
       )}
       <View style={[styles.controls, { paddingTop: top + space.lg, paddingBottom: clearance }]}>
-        <View style={styles.header}>
-          <Text variant="title" numberOfLines={1} style={styles.title}>
-            {t('checkIn.map.title')}
-          </Text>
-          <HeaderActions today={around.today} />
+        <View style={styles.head} onLayout={({ nativeEvent }) => setHeadHeight(nativeEvent.layout.height)}>
+          <View style={styles.header}>
+            <Text variant="title" numberOfLines={1} style={styles.title}>
+              {t('checkIn.map.title')}
+            </Text>
+            <HeaderActions today={around.today} />
+          </View>
+          {!(choice.shop && isShort) && <Notices around={around} />}
+          {isOnline && nearby.error && !nearby.fetching && (
+            <Banner
+              tone="error"
+              message={nearby.error.message}
+              action={{ label: t('common.retry'), onPress: nearby.refetch }}
+            />
+          )}
         </View>
-        <Notices around={around} />
-        {isOnline && nearby.error && !nearby.fetching && (
-          <Banner
-            tone="error"
-            message={nearby.error.message}
-            action={{ label: t('common.retry'), onPress: nearby.refetch }}
-          />
-        )}
         <View style={styles.badges}>
           <DemoButton />
           {camera && !fix && <Pill tone="muted" icon="navigation" label={t('checkIn.map.locating')} />}
@@ -135,6 +141,7 @@ export function ShopMap({ around, choice, onList }: ShopMapProps): ReactElement 
 
 const useStyles = makeStyles(({ color, space }) => ({
   controls: { flex: 1, gap: space.sm, paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  head: { gap: space.sm, pointerEvents: 'box-none' },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, pointerEvents: 'box-none' },
   // The halo keeps it readable over a phone's street map.
   title: { flex: 1, textShadowColor: color.page, textShadowRadius: 6 },

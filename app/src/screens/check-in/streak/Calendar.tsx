@@ -3,6 +3,7 @@ import { addDays, weekdayOf, type LocalDate } from '@stamp/core/rules/dates'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Card, Icon, IconButton, Loaded, Text, Touchable } from '../../../components'
+import { useColumnWidth } from '../../../components/room'
 import { formatDate, t } from '../../../i18n'
 import { useMe, useRead } from '../../../state'
 import { makeStyles } from '../../../theme'
@@ -10,6 +11,8 @@ import { DAY_ICONS } from '../WeekStrip'
 import { VisitRow } from './VisitRow'
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6]
+/** In a narrower column, seven days of 44 points fit only if the card runs from edge to edge. */
+const NARROWEST_FRAMED = 350
 
 type DayState = CalendarDay['mark'] | 'missed' | 'open' | 'ahead'
 
@@ -61,6 +64,7 @@ function Cell({ day, state, chosen, onPress }: CellProps): ReactElement {
 /** A month in which each day says where and why it counted. */
 export function Calendar({ standing: { today, week } }: { standing: Standing }): ReactElement {
   const styles = useStyles()
+  const isBand = useColumnWidth() < NARROWEST_FRAMED
   const joined = firstOfMonth(addDays(useMe().createdAt.slice(0, 10), -1))
   const [first, setFirst] = useState(firstOfMonth(today))
   const [chosen, setChosen] = useState<LocalDate | null>(null)
@@ -80,7 +84,7 @@ export function Calendar({ standing: { today, week } }: { standing: Standing }):
 
   const title = formatDate(first, 'month')
   return (
-    <Card testID="month" style={styles.card}>
+    <Card style={[styles.card, isBand && styles.band]}>
       <View style={styles.row}>
         <IconButton
           plain
@@ -140,6 +144,7 @@ export function Calendar({ standing: { today, week } }: { standing: Standing }):
 
 const useStyles = makeStyles(({ art, color, radius, size, space }) => ({
   card: { gap: 0, paddingHorizontal: space.xs, paddingTop: space.xs },
+  band: { marginHorizontal: -space.lg, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wide: { flex: 1 },
   cell: { flex: 1, height: size.touch },
