@@ -94,7 +94,7 @@ export const checkIn = {
   moment: {
     streak: '{{count}}-day streak',
     first: 'Streak started',
-    again: 'Checked in',
+    again: 'One more today',
     at: 'Checked in at {{name}}',
     spoken: 'Checked in at {{name}}. Plus {{xp}} XP. Day {{days}} of your streak.',
     base: 'Check-in',

@@ -100,7 +100,7 @@ export const checkIn: Translation<typeof english> = {
   moment: {
     streak: 'Racha de {{count}} días',
     first: 'Racha iniciada',
-    again: 'Check-in hecho',
+    again: 'Uno más hoy',
     at: 'Check-in en {{name}}',
     spoken: 'Check-in en {{name}}. Ganas {{xp}} XP. Día {{days}} de tu racha.',
     base: 'Check-in',

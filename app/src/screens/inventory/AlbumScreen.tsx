@@ -49,6 +49,15 @@ function WhereToFind({ entry, onClose }: { entry: AlbumEntry; onClose: () => voi
     onClose()
     open()
   }
+  // These cannot be traded, so the market never has one.
+  if (entry.platformKey?.startsWith('souvenir-')) {
+    return (
+      <Dialog title={itemName(entry)} onClose={onClose}>
+        <Text>{t('inventory.album.hintSeason')}</Text>
+        <Button label={t('inventory.album.achievements')} onPress={leaveFor(() => go.to('Achievements'))} />
+      </Dialog>
+    )
+  }
   return (
     <Dialog title={itemName(entry)} onClose={onClose}>
       <Text>{t(`inventory.album.${obtainable ? (merchantId ? 'hintShop' : 'hintTown') : 'hintTrade'}`)}</Text>

@@ -56,7 +56,7 @@ function ProfileButton({ item }: { item: KnownItem }): ReactElement {
 
 /** What an owned item of each type is for. */
 export function MainAction({ item }: { item: KnownItem }): ReactElement | null {
-  const { id: itemId, merchantId, effect, stampCost } = item
+  const { id: itemId, merchantId, effect } = item
   const draw = (): void => go.to('Draw', { itemId })
   switch (item.type) {
     case 'stamp':
@@ -79,7 +79,7 @@ export function MainAction({ item }: { item: KnownItem }): ReactElement | null {
     case 'mystery-box':
       return <Button label={t('inventory.item.openBox')} onPress={draw} />
     case 'gacha':
-      return <Button label={t('inventory.item.play', { count: stampCost ?? 0 })} onPress={draw} />
+      return <Button label={t('inventory.item.play')} onPress={draw} />
     case 'consumable':
       return effect && <UseButton itemId={itemId} effect={effect} />
   }

@@ -92,7 +92,7 @@ const useStyles = makeStyles(({ color, radius, space }) => ({
     backgroundColor: color.muted,
   },
   content: { gap: space.md, paddingHorizontal: space.lg },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  shop: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shop: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   names: { flexShrink: 1 },
 }))
