@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon, IconButton, Text, Touchable, useBottomClearance } from '../../../components'
 import { ShopLogo } from '../../../components/art'
 import { useIsCramped } from '../../../components/room'
+import { TITLE_SCALE_LIMIT } from '../../../components/Text'
 import { t } from '../../../i18n'
 import { go } from '../../../navigation/go'
 import { makeStyles, useTheme } from '../../../theme'
@@ -41,7 +42,10 @@ export function PinSheet({ onHeight, onClose, ...button }: PinSheetProps): React
     >
       <BottomSheetScrollView
         contentContainerStyle={[styles.content, { paddingBottom }]}
-        onContentSizeChange={(_, height) => onHeight(height + HANDLE.height + 2 * HANDLE.margin)}
+        // A covered screen measures nothing.
+        onContentSizeChange={(_, height) =>
+          height > 0 && onHeight(height + HANDLE.height + 2 * HANDLE.margin)
+        }
       >
         <View style={styles.header}>
           <Touchable
@@ -51,7 +55,7 @@ export function PinSheet({ onHeight, onClose, ...button }: PinSheetProps): React
           >
             {!isCramped && <ShopLogo logoUrl={shop.logoUrl} category={shop.category} size={48} />}
             <View style={styles.names}>
-              <Text variant="name" numberOfLines={2}>
+              <Text variant="name" numberOfLines={2} maxFontSizeMultiplier={TITLE_SCALE_LIMIT}>
                 {shop.merchantName}
               </Text>
               <Text variant="caption">{whereabouts(shop)}</Text>

@@ -87,7 +87,10 @@ export function ShopMap({ around, choice, sheetHeight, onList }: ShopMapProps): 
         />
       )}
       <View style={[styles.controls, { paddingTop: top + space.lg, paddingBottom: clearance }]}>
-        <View style={styles.head} onLayout={({ nativeEvent }) => setHeadHeight(nativeEvent.layout.height)}>
+        <View
+          style={styles.head}
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeadHeight(layout.height)}
+        >
           <View style={styles.header}>
             <Text variant="title" numberOfLines={1} style={styles.title}>
               {t('checkIn.map.title')}
