@@ -1,7 +1,7 @@
 import { DAY_MS } from '@stamp/core/rules/dates'
 import type { Page } from 'playwright-core'
 import { expect, test } from 'vitest'
-import { expectAccessible, see, seeNo, shot, tap, useApp } from './support/index'
+import { expectAccessible, leaveWaiting, see, seeNo, shot, tap, useApp } from './support/index'
 
 const { world, open } = useApp()
 const VERIFY = '**/purchases/verify'
@@ -13,12 +13,12 @@ test('gold rises by 350 only after the server confirms, and a refund takes it ba
   const page = await open(buyer, { path: 'gold' })
   let release = () => {}
   const released = new Promise<void>((resolve) => (release = resolve))
-  await page.route(VERIFY, (route) => released.then(() => route.continue()))
+  await page.route(VERIFY, (route) => Promise.all([leaveWaiting(route), released]).then(() => route.continue()))
   await see(page, '3,000 gold')
   await shot(page, 'gold-store')
   await expectAccessible(page)
 
-  const [request] = await Promise.all([page.waitForRequest(VERIFY), tap(page, 'Buy 350 gold')])
+  const [request] = await Promise.all([page.waitForRequest(VERIFY), tap(page, /^Buy 350 gold/)])
   await holds(page, 0)
   expect(await buyer.call('GET /me')).toMatchObject({ gold: 0 })
   release()
@@ -36,7 +36,7 @@ test('a receipt that got no answer is sent again after a restart', async () => {
   const buyer = await world.player()
   const page = await open(buyer, { path: 'gold' })
   await page.route(VERIFY, (route) => route.abort())
-  await tap(page, 'Buy 600 gold')
+  await tap(page, /^Buy 600 gold/)
   await see(page, /^1 purchase is waiting to be confirmed/)
   await page.goto('about:blank')
   await page.unroute(VERIFY)
@@ -54,12 +54,12 @@ test('an owner subscribes, upgrades, adds a pack, and sees the plan lapse', asyn
   await see(page, '50 left')
   await shot(page, 'plan')
   await expectAccessible(page)
-  await tap(page, 'Buy Basic plan')
+  await tap(page, /^Buy Basic plan/)
   await see(page, 'You are on Basic')
   await see(page, 'Paid until Apr 9, 2027')
-  await tap(page, 'Buy Pro plan')
+  await tap(page, /^Buy Pro plan/)
   await see(page, 'You are on Pro')
-  await tap(page, 'Buy 500 mint quota')
+  await tap(page, /^Buy 500 mint quota/)
   await see(page, '20,350 left')
 
   await world.advance(30 * DAY_MS)

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core'
 import { beforeAll, expect, test } from 'vitest'
 import { checkInAt } from '../server/test/support/check-ins'
 import { LISBON, metresNorthOf, type Shop } from '../server/test/support/world'
-import { expectAccessible, see, seeNo, shot, tap, text, useApp } from './support'
+import { atRest, expectAccessible, leaveWaiting, see, seeNo, shot, tap, text, useApp } from './support'
 import { inspect, TAKES_PICTURES } from './support/tour'
 
 const { world, open } = useApp()
@@ -26,8 +26,9 @@ function walk(page: Page, metres: number, accuracy = 10) {
 /** Taps check-in, and lets the request hang for the app's whole 15 seconds. */
 async function timeOutCheckIn(page: Page) {
   await page.clock.install()
-  await page.route('**/check-ins', () => undefined, { times: 1 })
+  await page.route('**/check-ins', leaveWaiting, { times: 1 })
   await Promise.all([page.waitForRequest('**/check-ins'), tap(page, 'Check in · +10 XP')])
+  await atRest(page)
   await page.clock.fastForward(15_000)
 }
 
@@ -71,7 +72,7 @@ test('with location denied, shops are listed by city and check-in is off', async
   expect(await page.getByRole('heading', { level: 2 }).allTextContents()).toEqual(['Évora', 'Lisbon'])
   await expectAccessible(page)
   await tap(page, 'Harbour Roasters')
-  expect(await page.getByRole('button', { name: 'Check in', exact: true }).isDisabled()).toBe(true)
+  await page.getByRole('button', { name: 'Check in', exact: true, disabled: true }).waitFor()
 })
 
 test('a check-in at 95 XP reaches rank 1 and names the next perk', async () => {
@@ -222,7 +223,7 @@ test('twelve days, with one frozen and one missed, pay and show what the rules s
       .map((label) => (label?.endsWith('reward') ? 'g' : MARKS[label?.split(': ')[1] as keyof typeof MARKS]))
       .join('')
   }
-  async function sleep(days = 1) {
+  async function passDays(days = 1) {
     await world.advance(days * DAY_MS)
     await returnToApp(page)
   }
@@ -236,29 +237,29 @@ test('twelve days, with one frozen and one missed, pay and show what the rules s
   }
 
   await checkIn(10, 'x.g...g', 'Streak started', 'Tomorrow: +15 XP')
-  await sleep()
+  await passDays()
   await checkIn(15, 'xxg...g', '2-day streak', '+5 XP', 'Plus: 20 silver')
-  await sleep()
+  await passDays()
   await checkIn(20, 'xxx...g', '3-day streak', '20 silver')
-  await sleep()
+  await passDays()
   await tap(page, 'Arm a freeze')
   await see(page, 'Check in today, or a freeze will cover it')
-  await sleep()
+  await passDays()
   await see(page, 'Check in before midnight to keep your streak')
   await checkIn(25, 'xxxFx..', '4-day streak', 'A freeze covered Saturday')
-  await sleep()
+  await passDays()
   await checkIn(30, 'xxxFxx.', '5-day streak', 'You are now rank 1: Stroller')
-  await sleep()
+  await passDays()
   await checkIn(35, 'xxFxxxg', '6-day streak', 'Plus: Streak box, Seven-day badge')
-  await sleep()
+  await passDays()
   await checkIn(40, 'xFxxxx.', '7-day streak', 'Streak box', 'Seven-day badge')
-  await sleep()
+  await passDays()
   await checkIn(45, 'Fxxxxx.', '8-day streak', '220 / 300')
-  await sleep(2)
+  await passDays(2)
   await see(page, /^Your 8-day streak ended: Friday, Mar 19 had no check-in/)
   await shot(page, 'check-in-lost')
   await checkIn(10, 'xxxx-x.', 'Streak started', /^Your 8-day streak ended/)
-  await sleep()
+  await passDays()
   await checkIn(15, 'xxx-xxg', '2-day streak')
   expect(await player.call('GET /me')).toMatchObject({ xp: 245, silver: 20, streakDays: 2 })
 

@@ -56,8 +56,15 @@ test('a box whose reveal was cut short shows its prize at the next launch, once'
   await shot(page, 'box')
   // Held back, so that the test does not race the animation to the prize.
   await page.route('**/seen', (route) => route.abort())
+  // The build-up passes by the clock, so the page itself watches for it.
+  const buildUp = await page.evaluateHandle(() => ({
+    began: new Promise<void>((resolve) => {
+      const look = () => document.body.textContent.includes('Tap to skip') && resolve()
+      new MutationObserver(look).observe(document.body, { subtree: true, childList: true })
+    }),
+  }))
   await tap(page, 'Open the box')
-  await see(page, 'Tap to skip')
+  await buildUp.evaluate(({ began }) => began)
   await page.close()
 
   const relaunched = await open(player, { theme: 'light' })
@@ -65,7 +72,7 @@ test('a box whose reveal was cut short shows its prize at the next launch, once'
   await see(relaunched, 'A year of coffee')
   await shot(relaunched, 'box-prize')
   await expect
-    .poll(async () => (await player.call('GET /draws/unseen')).items, { timeout: 10_000 })
+    .poll(async () => (await player.call('GET /draws/unseen')).items)
     .toEqual([])
   await tap(relaunched, 'See it in my inventory')
   await seeNo(relaunched, 'Your prize from Friday box')

@@ -79,7 +79,7 @@ test('search, filters and new marks; a badge for the profile, the album, power-u
   await expectAccessible(page)
   await tap(page, 'Back')
   await tap(page, 'Back')
-  await tap(page, 'Sort and filter')
+  await tap(page, 'Sort and filter, some are on')
   await tap(page, 'Clear filters')
   await tap(page, 'Done')
 
@@ -153,12 +153,12 @@ test('with no signal, a restarted app searches its inventory and shows coupons a
   await world.give(player, shop.reward, 2)
   const [{ code, spares }] = (await player.call('GET /inventory', { type: 'coupon' })).items
   const page = await open(player, { path: 'quests' })
-  await expect.poll(() => stored(page), { timeout: 30_000 }).toContain(code)
+  await expect.poll(() => stored(page)).toContain(code)
 
   await loseSignal(page)
   await page.goto('/app/inventory')
   await see(page, 'Offline. This is what was last loaded.')
-  await tap(page, 'Ready to redeem')
+  await tap(page, /^Ready to redeem/)
   await tap(page, 'Redeem')
   await see(page, 'Connect to continue')
   await tap(page, 'Back')

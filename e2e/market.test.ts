@@ -100,7 +100,7 @@ test('browsing filters, locks a tier, shows odds, and leads a short balance to t
   await see(page, '90%')
   await see(page, 'You need 50 more gold.')
   await tap(page, 'Go to the Gold store')
-  await tap(page, 'Buy 100 gold')
+  await tap(page, /^Buy 100 gold/)
   await see(page, 'Confirmed: 100 gold')
   await tap(page, 'Back')
   await see(page, 'Buy for 60 gold')

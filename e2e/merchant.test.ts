@@ -68,12 +68,9 @@ test('an owner closes a branch at the limit, adds one from pasted coordinates, a
   await seeNo(page, /It is .* there/)
   await shot(page, 'merchant-branch')
   await tap(page, 'Edit branch')
-  await page
-    .locator('.leaflet-container')
-    .last()
-    .click({ position: { x: 60, y: 60 } })
+  await page.locator('.leaflet-container:has(.leaflet-marker-icon):not([aria-hidden=true] *)').click({ position: { x: 60, y: 60 } })
   await tap(page, 'Save')
-  await expect.poll(async () => (await branchNow())?.lat, { timeout: 30_000 }).toBeGreaterThan(38.8801)
+  await expect.poll(async () => (await branchNow())?.lat).toBeGreaterThan(38.8801)
   expect(await branchNow()).toMatchObject({ timeZone: 'Europe/Madrid', city: 'Elvas' })
 })
 
@@ -163,7 +160,7 @@ test('a shared item reaches the partner’s visitors once the partner accepts', 
   await see(partnerPage, /Harbour Roasters offers 15/)
   await expectAccessible(partnerPage)
   await shot(partnerPage, 'merchant-sharing')
-  await tap(partnerPage, 'Accept Reader’s espresso')
+  await tap(partnerPage, /^Accept Reader’s espresso/)
   await see(page, /0 of 15 claimed/)
   const { items } = await reader.call('GET /airdrops')
   expect(items.map(({ item }) => item.name)).toContain('Reader’s espresso')

@@ -1,4 +1,4 @@
-import type { WebSocketRoute } from 'playwright-core'
+import type { Page, WebSocketRoute } from 'playwright-core'
 import { expect, test } from 'vitest'
 import { holdingOf, partyOf } from '../server/test/support/players'
 import { expectAccessible, fill, see, seeNo, shot, tap, text, useApp } from './support/index'
@@ -64,7 +64,7 @@ test('a gift is offered to fellow members only', async () => {
   await partyOf(await world.player({ handle: 'sable' }))
   const [itemId = ''] = await world.give(giver, 'double-xp')
   const page = await open(giver, { path: `items/${itemId}` })
-  await see(page, 'Double XP')
+  await see(page, 'Gifts go to party members only, and you have none yet.')
   await seeNo(page, 'Gift')
 
   const { inviteCode } = await partyOf(giver)
@@ -85,17 +85,16 @@ test('a gift is offered to fellow members only', async () => {
 test('after a dropped socket, the app reconnects and reads what it missed', async () => {
   const [watcher, latecomer] = [await world.player(), await world.player({ handle: 'wren' })]
   const { inviteCode } = await partyOf(watcher)
-  const page = await open(watcher, { path: 'party' })
   const sockets: WebSocketRoute[] = []
   let isDown = false
-  await page.routeWebSocket(/socket\.io/, (socket) => {
+  const prepare = (page: Page) => page.routeWebSocket(/socket\.io/, (socket) => {
     if (isDown) return socket.close()
     sockets.push(socket)
     socket.connectToServer()
   })
-  await page.reload()
+  const page = await open(watcher, { path: 'party', prepare })
   await see(page, `${watcher.handle} joined the party`)
-  await expect.poll(() => sockets.length, { timeout: 20_000 }).toBeGreaterThan(0)
+  await expect.poll(() => sockets.length).toBeGreaterThan(0)
 
   isDown = true
   for (const socket of sockets) await socket.close()

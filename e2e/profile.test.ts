@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { partyOf } from '../server/test/support/players'
-import { expectAccessible, fill, see, seeNo, shot, tap, useApp } from './support'
+import { atRest, expectAccessible, fill, leaveWaiting, see, seeNo, shot, tap, toast, type, useApp } from './support'
 
 const { world, open } = useApp()
 
@@ -25,7 +25,7 @@ test('the profile leads to all eleven ranks and to each balance’s history', as
   await shot(page, 'history')
   await page.mouse.move(200, 500)
   await expect
-    .poll(async () => (await page.mouse.wheel(0, 2000), page.getByText('+120').count()), { timeout: 30_000 })
+    .poll(async () => (await page.mouse.wheel(0, 2000), page.getByText('+120').count()))
     .toBe(1)
   await tap(page, 'Silver', 'tab')
   await see(page, '+1,240')
@@ -69,10 +69,10 @@ test('a gift pops up and waits in the inbox beside an airdrop, until both are de
   const page = await open(ann, { path: 'profile' })
   await see(page, 'Gold store')
   await expect
-    .poll(() => world.server.services.realtime.io.in(`user:${ann.id}`).fetchSockets(), { timeout: 30_000 })
+    .poll(() => world.server.services.realtime.io.in(`user:${ann.id}`).fetchSockets())
     .toHaveLength(1)
   await ben.call('POST /items/:id/gift', { id, toUserId: ann.id })
-  await page.getByRole('status').getByText('@juniper sent you Double XP').waitFor()
+  await toast(page, '@juniper sent you Double XP').waitFor({ state: 'attached' })
   const { owner, merchantId, mint } = await world.shop()
   const templateId = await mint('coupon', { name: 'Free flat white' })
   await owner.call('POST /merchants/:id/airdrops', { id: merchantId, templateId, quantity: 1 })
@@ -112,6 +112,8 @@ test('a reply that outlives its session never reaches the next account, online o
   await see(page, 'First’s coupon')
   await expect.poll(stored).toContain(code)
 
+  // Holds the request past its time limit, however slowly the next steps run.
+  await page.evaluate(() => (AbortController.prototype.abort = () => {}))
   const late: (() => Promise<void>)[] = []
   await page.route(/\/inventory(\?|$)/, async (route) => {
     if (
@@ -122,23 +124,23 @@ test('a reply that outlives its session never reaches the next account, online o
     )
       return route.continue()
     const response = await route.fetch()
+    await leaveWaiting(route)
     late.push(() => route.fulfill({ response }))
   })
   await world.give(first, 'double-xp')
-  await expect.poll(() => late.length, { timeout: 30_000 }).toBeGreaterThan(0)
-  // Holds the request past its time limit, however slowly the next steps run.
-  await page.evaluate(() => (AbortController.prototype.abort = () => {}))
+  await expect.poll(() => late.length).toBeGreaterThan(0)
   await tap(page, 'Profile', 'tab')
   await tap(page, 'Settings')
   await tap(page, 'Sign out')
   await fill(page, 'E-mail', second.email)
   await tap(page, 'Send code')
   await see(page, 'Enter the code')
-  await page.keyboard.type('123456')
+  await type(page, '123456')
   await tap(page, 'Profile', 'tab')
   await see(page, '@second')
 
   for (const land of late) await land()
+  await atRest(page)
   await page.context().setOffline(true)
   await tap(page, 'Inventory', 'tab')
   await see(page, /Connect to continue|Offline/)

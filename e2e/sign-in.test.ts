@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib'
 import type { Page } from 'playwright-core'
 import { expect, test } from 'vitest'
 import { signIn } from '../server/src/stand-in/client'
-import { expectAccessible, fill, see, shot, tap, useApp } from './support'
+import { atRest, expectAccessible, fill, leaveWaiting, see, shot, tap, toast, type, useApp } from './support'
 
 const { world, open } = useApp()
 
@@ -25,15 +25,15 @@ test('a new account opens with an empty inventory, rank 0 and 0 XP', async () =>
   await shot(page, 'sign-in')
   await expectAccessible(page)
   await askForCode(page, ' Marlow@Example.com ')
-  await page.keyboard.type('119')
+  await type(page, '119')
   await page.keyboard.press('Backspace')
-  await page.keyboard.type('2')
+  await type(page, '2')
   expect(await digits(page)).toEqual(['1', '1', '2', '', '', ''])
-  await page.keyboard.type('000')
+  await type(page, '000')
   await see(page, 'Code incorrect.')
   await shot(page, 'sign-in-code')
   await expectAccessible(page)
-  await page.keyboard.type('123456')
+  await type(page, '123456')
 
   await fill(page, 'Handle', 'juniper')
   await tap(page, 'Continue')
@@ -54,11 +54,16 @@ test('a pasted code fills six boxes, keeps its zero and is sent once; a timeout 
   await page.clock.install()
   await askForCode(page, 'paste@example.com')
   const sent: string[] = []
-  await page.route('**/auth/verify', (route) => void sent.push(route.request().postDataJSON().code))
+  await page.route('**/auth/verify', (route) => {
+    sent.push(route.request().postDataJSON().code)
+    return leaveWaiting(route)
+  })
+  await page.locator('input:focus').waitFor()
   await page.keyboard.insertText('048 213')
-  await expect.poll(() => sent, { timeout: 30_000 }).toEqual(['048213'])
+  await expect.poll(() => sent).toEqual(['048213'])
   expect(await digits(page)).toEqual([...'048213'])
 
+  await atRest(page)
   await page.clock.fastForward(15_000)
   await see(page, 'The server took too long to answer. Try again.')
   expect(sent).toHaveLength(1)
@@ -79,7 +84,7 @@ test('a code can be sent again after a minute, and five wrong ones lock the sign
 
   for (let tries = 0; tries < 5; tries++) {
     await page.getByRole('textbox').first().fill('000000')
-    await expect.poll(() => digits(page), { timeout: 30_000 }).toEqual(['', '', '', '', '', ''])
+    await expect.poll(() => digits(page)).toEqual(['', '', '', '', '', ''])
   }
   await see(page, 'Too many wrong codes. Sign-in is locked for 15 min.')
 })
@@ -103,7 +108,7 @@ test('a link opened while signed out continues after signing in, and little scri
   await page.context().setOffline(false)
   await tap(page, 'Try again')
   await see(page, 'Enter the code')
-  await page.keyboard.type('123456')
+  await type(page, '123456')
   await see(page, 'Delete account')
 })
 
@@ -131,7 +136,7 @@ test('with the server out of reach the app opens from its cache, refuses actions
   await page.reload()
   await see(page, person.email)
   await tap(page, 'Merchant mode', 'switch')
-  await page.getByRole('status').getByText('Connect to continue').waitFor()
+  await toast(page, 'Connect to continue').waitFor({ state: 'attached' })
   await shot(page, 'offline')
 
   await page.unroute('**/*')

@@ -8,7 +8,7 @@ import { afterAll, expect, test } from 'vitest'
 import { readQrInPhoto } from '../app/src/device/qr/decode'
 import { openPhoto } from '../bench/sharp-photo'
 import { addBranch, giveCoupon, heldBy, profileCodeOf, tillOf } from '../server/test/support/till'
-import { expectAccessible, fill, see, seeNo, shot, tap, text, useApp } from './support'
+import { expectAccessible, fill, see, seeNo, shot, tap, text, type, useApp } from './support'
 import { photoOf, photoOfCode } from './support/qr-pictures'
 
 const { world, open } = useApp()
@@ -40,9 +40,31 @@ function countLookUps(page: Page) {
   return () => sent.length
 }
 
+/** The live scanner takes a frame and cannot finish reading it, from the start or from `hold` until `release`. */
+function scannerFrames() {
+  let isHeld = true
+  const waiting: (() => void)[] = []
+  async function prepare(page: Page) {
+    await page.exposeFunction('frameTaken', () => isHeld && new Promise<void>((go) => waiting.push(go)))
+    await page.addInitScript(`{
+      const take = createImageBitmap
+      createImageBitmap = (video) => take(video).then((frame) => frameTaken().then(() => frame))
+    }`)
+  }
+  function hold() {
+    isHeld = true
+    return expect.poll(() => waiting).not.toEqual([])
+  }
+  function release() {
+    isHeld = false
+    for (const go of waiting.splice(0)) go()
+  }
+  return { prepare, hold, release }
+}
+
 /** As a barcode scanner does: into whatever has the focus. */
 async function keyIn(page: Page, code: string) {
-  await page.keyboard.type(code)
+  await type(page, code)
   await page.keyboard.press('Enter')
 }
 
@@ -87,8 +109,12 @@ test('a photographed coupon is found, and a blurred photo leads to the typed fie
   // Each photo has its own camera, since Chromium may keep showing the file that it has open.
   const photograph = async (name: string, jpeg: Buffer) => {
     writeFileSync(join(folder, name), jpeg)
-    const page = await open(shop.owner, { path: 'till', camera: join(folder, name), theme: 'light' })
+    const { prepare, hold, release } = scannerFrames()
+    const page = await open(shop.owner, { path: 'till', camera: join(folder, name), theme: 'light', prepare })
+    // The till opens on Scan. A frame that is read only after the cashier has left that tab must not count.
+    await hold()
     await tap(page, 'Photo', 'tab')
+    release()
     await page.waitForFunction(() => document.querySelector('video')?.readyState === 4)
     await tap(page, 'Take photo')
     return page
@@ -115,19 +141,24 @@ test("a player's screen, scanned with no signal, takes one tap and gives one sta
   await phone.context().setOffline(true)
   await tap(phone, 'Show another code')
   await seeNo(phone, first)
+  await see(phone, /^RG \w{4} \w{4}$/)
 
   holdUp(await photoOf(await qr.screenshot()))
-  const page = await open(shop.owner, { path: 'till', camera })
+  const frames = scannerFrames()
+  const page = await open(shop.owner, { path: 'till', camera, prepare: frames.prepare })
   const lookUps = countLookUps(page)
+  frames.release()
   await see(page, '0 of 10 for Free flat white')
   await shot(page, 'till-customer')
   await expectAccessible(page)
+  // On a machine that stalls between two frames, the code would count as shown anew.
+  await frames.hold()
   await tap(page, 'Give stamp')
   await see(page, `Gave 1 stamp to @${player.handle}`)
   await see(page, '1 of 10 for Free flat white')
   await page.getByRole('button', { name: /^Undo: 1 stamp/ }).waitFor()
   await shot(page, 'till-stamped')
-  expect(lookUps()).toBeLessThanOrEqual(1)
+  expect(lookUps()).toBe(1)
   expect(await heldBy(player, stamp)).toBe(1)
 
   const badge = await shop.mint('badge', { name: 'Early bird' })
@@ -202,7 +233,7 @@ test('the printed page leads a customer, after signing in, to their code and cou
   await phone.keyboard.press('Enter')
   await see(phone, /6-digit|six-digit/)
   await phone.getByRole('textbox').nth(5).waitFor()
-  await phone.keyboard.type('123456')
+  await type(phone, '123456')
   await see(phone, 'Coupons to use here')
   await see(phone, /^RG \w{4} \w{4}$/)
   await shot(phone, 'counter')
@@ -217,6 +248,7 @@ test('the printed page leads a customer, after signing in, to their code and cou
   expect((await readQrInPhoto(await openPhoto(picture)))?.trim()).toBe(code)
 
   await tap(owner, 'Renew link')
+  await owner.getByRole('dialog').waitFor()
   await tap(owner, 'Renew link')
   await see(owner, 'Link renewed. Print the new page.')
   await phone.goto(link ?? '')

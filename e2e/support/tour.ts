@@ -1,11 +1,11 @@
 // Walks through screens in one page and checks each. SCREENSHOTS=1 makes every pass and saves pictures.
 import { readdirSync, readFileSync } from 'node:fs'
-import type { Page, Request } from 'playwright-core'
+import type { Page } from 'playwright-core'
 import { expect } from 'vitest'
 import { applyLanguage } from '../../app/src/i18n/translate'
 import { sql } from '../../server/src/db/sql'
 import type { World } from '../../server/test/support/world'
-import { axeViolations, save } from '.'
+import { atRest, axeViolations, save } from '.'
 import { layoutFaults } from './layout-faults'
 import type { PhoneOptions } from './phone'
 
@@ -85,20 +85,12 @@ export async function lengthenNames({ db }: World): Promise<void> {
   await db.rows(sql`UPDATE users SET handle = rpad(handle, 20, '_WanderingMammoth')`)
 }
 
-/** Gives a wait for the moment when no answer is awaited and nothing spins. */
-function watchLoading(page: Page): () => Promise<void> {
-  const awaited = new Set<Request>()
-  page.on('request', (request) => request.resourceType() === 'fetch' && awaited.add(request))
-  page.on('requestfinished', (request) => awaited.delete(request))
-  page.on('requestfailed', (request) => awaited.delete(request))
+/** Waits until no answer is awaited and nothing spins. */
+async function loaded(page: Page): Promise<void> {
   const spinners = page.locator('[role=progressbar]:not([aria-valuenow]):not([aria-hidden=true] *)')
-  const isBusy = async () => {
-    await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))))
-    return awaited.size > 0 || (await spinners.filter({ visible: true }).count()) > 0
-  }
-  // Twice, since one answer often starts the next request.
-  const isAtRest = async () => !(await isBusy()) && !(await isBusy())
-  return () => expect.poll(isAtRest, { interval: 20, timeout: 30_000 }).toBe(true)
+  await atRest(page)
+  await spinners.filter({ visible: true }).first().waitFor({ state: 'detached' })
+  await atRest(page)
 }
 
 /** Saves the screen, and one more picture for each further screenful, up to three. */
@@ -127,9 +119,8 @@ export async function inspect(page: Page, name: string): Promise<string[]> {
 /** Starts from an open tab, and follows a link inside the app to each stop. */
 export async function walk(page: Page, tour: string, pass: Pass, stops: Stop[]): Promise<void> {
   applyLanguage(pass.phone.language ?? 'en')
-  const atRest = watchLoading(page)
   await page.getByRole('tablist').last().waitFor()
-  await atRest()
+  await loaded(page)
   if (pass.offline) await page.context().setOffline(true)
 
   const faults: string[] = []
@@ -138,9 +129,9 @@ export async function walk(page: Page, tour: string, pass: Pass, stops: Stop[]):
       history.replaceState(null, '', link)
       dispatchEvent(new PopStateEvent('popstate'))
     }, linkTo(stop))
-    await atRest()
+    await loaded(page)
     expect(new URL(page.url()).pathname).toBe(linkTo(stop).split('?')[0])
-    if (stop.act) await stop.act(page).then(atRest)
+    if (stop.act) await stop.act(page).then(() => loaded(page))
     const name = [stop.screen, stop.state].filter(Boolean).join('-')
     faults.push(...(await inspect(page, `${tour}/${pass.name}/${name}`)))
     if ((await page.getByRole('dialog').count()) > 0) await page.keyboard.press('Escape')

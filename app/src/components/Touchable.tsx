@@ -15,6 +15,7 @@ export function Touchable({ onPress, style, ...rest }: TouchableProps): ReactEle
   return (
     <Pressable
       role="button"
+      aria-busy={pending}
       onPress={press}
       style={({ pressed }) => [style, (pressed || pending) && theme.pressed]}
       {...rest}

@@ -41,10 +41,11 @@ interface CameraProps {
 /** A preview that fills its parent. The camera is on for as long as this is rendered. */
 export function Camera({ ref, onQr, onBroken }: CameraProps): ReactElement {
   const view = useRef<CameraView>(null)
-  // On the web, expo-camera keeps calling the first callback that it was given.
+  // On the web, expo-camera keeps calling its first callback, even for a frame that it finishes once unmounted.
   const latest = useRef(onQr)
   useEffect(() => {
     latest.current = onQr
+    return () => (latest.current = undefined)
   })
   useImperativeHandle(ref, () => ({
     takePhoto: async () => (await view.current?.takePictureAsync({ shutterSound: false }))?.uri,
