@@ -9,6 +9,7 @@ function describeError(error: unknown): Record<string, unknown> {
 export function createLog(level: string): Logger {
   return pino(
     { level, base: undefined, timestamp: stdTimeFunctions.isoTime, serializers: { err: describeError } },
-    destination({ sync: false }),
+    // A write for each line would cost a busy server a twentieth of its time.
+    destination({ sync: false, minLength: 8192, periodicFlush: 200 }),
   )
 }

@@ -6,6 +6,7 @@ import { LIMITS } from '@stamp/core/rules/limits'
 import { Server } from 'socket.io'
 import { startHousekeeping } from './housekeeping'
 import { createApp } from './http/app'
+import { authenticator } from './http/callers'
 import type { Services } from './http/feature'
 import { httpServerFor } from './http/server'
 import { Realtime, type SocketServer } from './realtime/rooms'
@@ -16,7 +17,7 @@ import { SetupError } from './setup-error'
 /** How long requests under way may take to finish once the server is told to stop. */
 const DRAIN_MS = 5000
 
-export interface ServeOptions extends Omit<Services, 'realtime'> {
+export interface ServeOptions extends Omit<Services, 'realtime' | 'authenticate'> {
   routes: Record<string, Route>
   webDir?: string
 }
@@ -38,7 +39,11 @@ export async function serve({ routes, webDir, ...parts }: ServeOptions): Promise
   })
   if (db.pool)
     io.adapter(createAdapter(db.pool, { errorHandler: (err) => log.warn({ err }, 'socket relay') }))
-  const services: Services = { ...parts, realtime: new Realtime(io) }
+  const services: Services = {
+    ...parts,
+    realtime: new Realtime(io),
+    authenticate: authenticator(db, parts.ports.clock),
+  }
   const http = httpServerFor(createApp(services, routes, webDir))
   io.attach(http)
   acceptSockets(services)

@@ -1,6 +1,6 @@
 import type { LostRun, Payout } from '../contract/check-in'
 import { MAX_ARMED_FREEZES, type Bonus } from './bonuses'
-import type { LocalDate } from './dates'
+import { isoTime, type LocalDate } from './dates'
 import type { Point } from './distance'
 import type { MarkedDay, PowerUps, Walker } from './player'
 import { positionProblem, type Fix, type PositionProblem } from './position'
@@ -59,7 +59,7 @@ function accept(player: Walker, branch: Place, run: Run, now: Date): AcceptedChe
   const visited = visitedOn(player, day)
   const firstOfDay = visited.length === 0
   const payout = nextPayout(player, run)
-  const at = now.toISOString()
+  const at = isoTime(now.getTime())
 
   const freezesLeft = player.powerUps.freezesArmedAt.slice(run.freezesNeeded)
   const freezeArmed = payout.bonus.items.includes('streak-freeze') && freezesLeft.length < MAX_ARMED_FREEZES

@@ -1,6 +1,6 @@
 import type { Payout, Standing, StripDay } from '../contract/check-in'
 import { bonusOn, CHECK_IN_XP, MAX_ARMED_FREEZES, paysAnything, streakXp } from './bonuses'
-import { addDays, type LocalDate } from './dates'
+import { addDays, isoTime, type LocalDate } from './dates'
 import type { Walker } from './player'
 import { perksForRank, rankForXp } from './ranks'
 import { runAt, type Run } from './streak'
@@ -62,10 +62,10 @@ export function standingAt(player: Walker, now: Date, timeZone = player.timeZone
   const allowance = allowanceOn(player, run.day)
   const next = nextPayout(player, run)
   return {
-    now: now.toISOString(),
+    now: isoTime(now.getTime()),
     today: run.day,
     timeZone,
-    endsAt: endOfDate(run.day, timeZone).toISOString(),
+    endsAt: isoTime(endOfDate(run.day, timeZone).getTime()),
     streakDays: run.days,
     best: streak.best,
     totalDays: streak.totalDays,

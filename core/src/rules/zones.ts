@@ -1,6 +1,7 @@
 // Named zones are unreliable on Hermes, so only the server imports this file.
 import { tzOffset } from '@date-fns/tz'
-import { addDays, DAY_MS, MINUTE_MS, type LocalDate } from './dates'
+import { addDays, dateInUtc, DAY_MS, isoTime, midnightOf, MINUTE_MS, type LocalDate } from './dates'
+import { remembered } from './remembered'
 
 /** Accepts IANA names only: an offset such as `+05:30` ignores daylight saving. */
 export function isTimeZone(name: string): boolean {
@@ -13,35 +14,32 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-const REMEMBERED_OFFSETS = 20_000
-const offsets = new Map<string, number | null>()
+/** A zone's offset on a UTC day, in minutes, or null if its clocks change on that day. Intl is slow. */
+const steadyOffset = remembered((zoneAndDay: string): number | null => {
+  const [timeZone = '', day] = zoneAndDay.split(' ')
+  const start = Number(day) * DAY_MS
+  const atStart = tzOffset(timeZone, new Date(start))
+  return atStart === tzOffset(timeZone, new Date(start + DAY_MS)) ? atStart : null
+})
 
-/** How far a zone's clock is ahead of UTC. Intl is slow, so days with no clock change are remembered. */
+/** How far a zone's clock is ahead of UTC. */
 export function offsetMs(time: number, timeZone: string): number {
-  const day = Math.floor(time / DAY_MS)
-  const key = `${timeZone} ${day}`
-  let allDay = offsets.get(key)
-  if (allDay === undefined) {
-    const atStart = tzOffset(timeZone, new Date(day * DAY_MS))
-    allDay = atStart === tzOffset(timeZone, new Date((day + 1) * DAY_MS)) ? atStart : null
-    if (offsets.size >= REMEMBERED_OFFSETS) offsets.clear()
-    offsets.set(key, allDay)
-  }
-  return (allDay ?? tzOffset(timeZone, new Date(time))) * MINUTE_MS
+  const steady = steadyOffset(`${timeZone} ${Math.floor(time / DAY_MS)}`)
+  return (steady ?? tzOffset(timeZone, new Date(time))) * MINUTE_MS
 }
 
 /** The wall clock in a zone, as `YYYY-MM-DDTHH:mm:ss`. */
 export function wallClock(instant: Date, timeZone: string): string {
-  return new Date(instant.getTime() + offsetMs(instant.getTime(), timeZone)).toISOString().slice(0, 19)
+  return isoTime(instant.getTime() + offsetMs(instant.getTime(), timeZone)).slice(0, 19)
 }
 
 export function dateIn(instant: Date, timeZone: string): LocalDate {
-  return wallClock(instant, timeZone).slice(0, 10)
+  return dateInUtc(instant.getTime() + offsetMs(instant.getTime(), timeZone))
 }
 
 /** The date's first instant, also where a clock change skips midnight or repeats it. */
 export function startOfDate(date: LocalDate, timeZone: string): Date {
-  const midnight = Date.parse(date)
+  const midnight = midnightOf(date)
   const byOldClock = midnight - offsetMs(midnight - DAY_MS, timeZone)
   const byNewClock = midnight - offsetMs(midnight + DAY_MS, timeZone)
   const earlier = Math.min(byOldClock, byNewClock)

@@ -1,6 +1,6 @@
 import type { ProgressNote } from '@stamp/core/contract/shapes'
 import type { Activity } from '@stamp/core/rules/activity'
-import type { Transaction, Writer } from '../db/database'
+import type { Reader, Transaction, Writer } from '../db/database'
 import { sql, type Sql } from '../db/sql'
 import { newId } from '../ids'
 import type { Ports } from '../ports/index'
@@ -16,6 +16,17 @@ export interface Listeners {
   onActivity?: (tx: Command, player: Player, activities: Activity[]) => Maybe<ProgressNote[] | void>
   onAccountDeleted?: (tx: Command, player: Player) => Maybe<void>
 }
+
+export interface Scope {
+  callerId?: string
+  /**
+   * Lets the command share a transaction with others of the same moment. It may then lock only its caller, and
+   * should return its refusals, because throwing makes them all run again.
+   */
+  shares?: boolean
+}
+
+const ROW_LOCK = /\bFOR (NO KEY )?UPDATE\b/
 
 export type Effect = (realtime: Realtime, origin?: Origin) => unknown
 
@@ -35,27 +46,36 @@ export class Command implements Writer {
     private readonly transaction: Transaction,
     readonly ports: Ports,
     private readonly listeners: readonly Listeners[],
-    private readonly callerId: string | null,
+    private readonly scope: Scope,
   ) {
     this.now = ports.clock()
   }
 
   rows<Row>(query: Sql): Promise<Row[]> {
+    // A lock holds nothing against the other commands of the same transaction.
+    if (this.scope.shares && query.strings.some((text) => ROW_LOCK.test(text))) {
+      throw new Error('A command that shares its transaction may lock only its caller')
+    }
     return this.transaction.rows(query)
   }
 
-  row<Row>(query: Sql): Promise<Row | undefined> {
-    return this.transaction.row(query)
+  async row<Row>(query: Sql): Promise<Row | undefined> {
+    return (await this.rows<Row>(query))[0]
   }
 
   write(query: Sql): void {
     this.transaction.write(query)
   }
 
+  writeLast(order: string, query: Sql): void {
+    this.transaction.writeLast(order, query)
+  }
+
   async lockPlayer(id: string): Promise<Player> {
     const known = this.players.get(id)
     if (known) return known
-    const row = await this.row<Player>(
+    const reader: Reader = id === this.scope.callerId ? this.transaction : this
+    const row = await reader.row<Player>(
       sql`SELECT ${PLAYER_COLUMNS} FROM users WHERE id = ${id} AND status <> 'deleted' FOR NO KEY UPDATE`,
     )
     const player = this.players.get(id) ?? row ?? refuse('not-found')
@@ -67,6 +87,11 @@ export class Command implements Writer {
   async lockPair(oneId: string, otherId: string): Promise<[Player, Player]> {
     await Promise.all([oneId, otherId].sort().map((id) => this.lockPlayer(id)))
     return Promise.all([this.lockPlayer(oneId), this.lockPlayer(otherId)])
+  }
+
+  /** Says that a locked player has not changed, so that nothing is saved. */
+  leaveAlone(player: Player): void {
+    this.players.delete(player.id)
   }
 
   report(player: Player, activity: Activity): void {
@@ -103,7 +128,7 @@ export class Command implements Writer {
     while (this.unheard.size > 0) await this.settle()
     for (const player of this.players.values()) {
       this.write(savePlayer(player))
-      if (player.id !== this.callerId) this.changed(userRoom(player.id))
+      if (player.id !== this.scope.callerId) this.changed(userRoom(player.id))
     }
   }
 }

@@ -1,11 +1,11 @@
 import type { RefusalCode } from '@stamp/core/refusals/index'
 import type { Logger } from 'pino'
-import type { Database } from '../db/database'
+import type { Database, Transaction } from '../db/database'
 import { brokenConstraint, isDeadlock } from '../db/errors'
 import type { Ports } from '../ports/index'
 import type { Origin, Realtime } from '../realtime/rooms'
 import { Refusal } from '../refusal'
-import { Command, type Listeners } from './command'
+import { Command, type Listeners, type Scope } from './command'
 import { firstAnswer, rememberAnswer, type IdempotencyKey } from './idempotency'
 
 const ATTEMPTS = 4
@@ -26,8 +26,7 @@ export interface CommandServices {
 /** Throwing a refusal undoes the writes. Returning one keeps them, which is how failures are counted. */
 export type Work<Result> = (tx: Command) => Promise<Result | Refusal>
 
-export interface CommandOptions {
-  callerId?: string
+export interface CommandOptions extends Scope {
   idempotency?: IdempotencyKey
   origin?: Origin
 }
@@ -35,15 +34,18 @@ export interface CommandOptions {
 async function commitOnce<Result>(
   { db, ports, features, realtime, log }: CommandServices,
   work: Work<Result>,
-  { callerId, idempotency, origin }: CommandOptions,
+  { callerId, idempotency, origin, shares }: CommandOptions,
 ): Promise<Result> {
-  const { tx, result } = await db.transaction(async (transaction) => {
-    const tx = new Command(transaction, ports, features, callerId ?? null)
+  const perform = async (transaction: Transaction): Promise<{ tx: Command; result: Result | Refusal }> => {
+    const tx = new Command(transaction, ports, features, { callerId, shares })
     const result = await work(tx)
     await tx.finish()
     if (idempotency && !(result instanceof Refusal)) tx.write(rememberAnswer(idempotency, result, tx.now))
     return { tx, result }
-  })
+  }
+  const { tx, result } = await (shares && callerId
+    ? db.sharedTransaction(callerId, perform)
+    : db.transaction(perform))
   for (const effect of tx.effects) {
     Promise.resolve()
       .then(() => effect(realtime, origin))

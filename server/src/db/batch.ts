@@ -1,4 +1,5 @@
 import pg from 'pg'
+import { serialize } from 'pg-protocol'
 import type { ArrayResult } from './database'
 import { PARSERS } from './parsers'
 import type { Statement } from './sql'
@@ -11,16 +12,13 @@ interface Prepared {
   parsers: Parser[]
 }
 
-interface Step extends Statement {
+interface Step {
   prepared: Prepared
   rows: unknown[][]
 }
 
-/** The protocol messages of pg's connection, whose published types ask for an argument that it no longer has. */
-type Wire = Record<'close' | 'parse' | 'bind' | 'describe' | 'execute', (message: object) => void> &
-  Pick<pg.Connection, 'stream' | 'sync'>
-
 const { prepareValue } = (pg as unknown as { utils: { prepareValue: (value: unknown) => unknown } }).utils
+const valueMapper = (value: unknown): unknown => prepareValue(value)
 
 const preparedByClient = new WeakMap<pg.ClientBase, Map<string, Prepared>>()
 const statementNames = new Map<string, string>()
@@ -36,6 +34,7 @@ function nameOf(text: string): string {
  * When one fails, PostgreSQL skips those after it.
  */
 class Batch implements pg.Submittable {
+  private readonly messages: Buffer[] = []
   private steps: Step[] = []
   private done = 0
 
@@ -47,25 +46,26 @@ class Batch implements pg.Submittable {
   ) {}
 
   submit(connection: pg.Connection): void {
-    const wire = connection as unknown as Wire
-    wire.stream.cork()
     this.steps = this.statements.map(({ text, values }) => {
-      const prepared = this.known.get(text) ?? this.prepare(wire, text)
-      wire.bind({ statement: prepared.name, values, valueMapper: (value: unknown) => prepareValue(value) })
-      wire.execute({})
-      return { text, values, prepared, rows: [] }
+      const prepared = this.known.get(text) ?? this.prepare(text)
+      this.messages.push(
+        serialize.bind({ statement: prepared.name, values, valueMapper }),
+        serialize.execute(),
+      )
+      return { prepared, rows: [] }
     })
-    wire.sync()
-    wire.stream.uncork()
+    connection.stream.write(Buffer.concat([...this.messages, serialize.sync()]))
   }
 
-  private prepare(wire: Wire, text: string): Prepared {
+  private prepare(text: string): Prepared {
     const prepared = { name: nameOf(text), fields: [], parsers: [] }
-    const target = { type: 'S', name: prepared.name }
+    const target = { type: 'S', name: prepared.name } as const
     // It may still exist, if it was forgotten after a failure.
-    wire.close(target)
-    wire.parse({ name: prepared.name, text })
-    wire.describe(target)
+    this.messages.push(
+      serialize.close(target),
+      serialize.parse({ name: prepared.name, text }),
+      serialize.describe(target),
+    )
     this.known.set(text, prepared)
     return prepared
   }
@@ -94,7 +94,7 @@ class Batch implements pg.Submittable {
 
   /** The rest may never have been prepared, and this one may have been outdated by a migration. */
   handleError(error: Error): void {
-    for (const { text } of this.steps.slice(this.done)) this.known.delete(text)
+    for (const { text } of this.statements.slice(this.done)) this.known.delete(text)
     this.reject(error)
   }
 }

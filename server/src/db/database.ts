@@ -1,3 +1,4 @@
+import { remembered } from '@stamp/core/rules/remembered'
 import type pg from 'pg'
 import { compile, type Sql, type Statement } from './sql'
 
@@ -12,8 +13,15 @@ export interface Writer extends Reader {
   write(query: Sql): void
 }
 
+type Work<Result> = (tx: Transaction) => Promise<Result>
+
+/** `rowId` names the only row that the work may lock. The work may run twice, but commits at most once. */
+export type SharedTransaction = <Result>(rowId: string, work: Work<Result>) => Promise<Result>
+
 export interface Database extends Reader {
-  transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>
+  transaction: <Result>(work: Work<Result>) => Promise<Result>
+  /** Like `transaction`, but shared with whatever other such work arrives at the same moment. */
+  sharedTransaction: SharedTransaction
   /** Runs a statement exactly as written, for libraries that bring their own SQL. */
   raw(statement: Statement): Promise<{ rows: unknown[]; rowCount: number }>
   /** Absent on the embedded database, which no other process can share. */
@@ -27,21 +35,15 @@ export interface ArrayResult {
 }
 
 export interface Connection {
-  run(statement: Statement): Promise<ArrayResult>
+  /** Runs them in order, and gives the last one's result. */
+  run(statements: Statement[]): Promise<ArrayResult>
   /** Runs several statements that take no parameters, and gives the last one's rows. */
   script(text: string): Promise<unknown[]>
 }
 
-const fieldNames = new Map<string, string>()
-
-function fieldName(column: string): string {
-  let field = fieldNames.get(column)
-  if (field === undefined) {
-    field = column.replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase())
-    fieldNames.set(column, field)
-  }
-  return field
-}
+const fieldName = remembered((column: string) =>
+  column.replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase()),
+)
 
 function toRows<Row>(result: ArrayResult): Row[] {
   const fields = result.fields.map((field) => fieldName(field.name))
@@ -53,12 +55,13 @@ function toRows<Row>(result: ArrayResult): Row[] {
 }
 
 export function readerOver(run: Connection['run']): Reader {
-  const rows = async <Row>(query: Sql): Promise<Row[]> => toRows(await run(compile(query)))
+  const rows = async <Row>(query: Sql): Promise<Row[]> => toRows(await run([compile(query)]))
   return { rows, row: async <Row>(query: Sql) => (await rows<Row>(query))[0] }
 }
 
 export class Transaction implements Writer {
-  private queued: Sql[] = []
+  private readonly queued: Sql[] = []
+  private readonly last: { order: string; query: Sql }[] = []
   private ended = false
 
   constructor(private readonly connection: Connection) {}
@@ -67,9 +70,13 @@ export class Transaction implements Writer {
     this.queued.push(query)
   }
 
+  /** For rows that many players write: they are locked only at the commit, and always in this order. */
+  writeLast(order: string, query: Sql): void {
+    this.last.push({ order, query })
+  }
+
   async rows<Row>(query: Sql): Promise<Row[]> {
-    const [, result] = await Promise.all([this.sendWrites(), this.run(query)])
-    return toRows(result)
+    return toRows(await this.send(query))
   }
 
   async row<Row>(query: Sql): Promise<Row | undefined> {
@@ -80,8 +87,11 @@ export class Transaction implements Writer {
     return this.connection.script(text)
   }
 
-  sendWrites(): Promise<unknown> {
-    return Promise.all(this.queued.splice(0).map((query) => this.run(query)))
+  /** Sends all that is still queued, and with it the statement, if any, that closes the transaction. */
+  async sendAllWrites(...closing: Sql[]): Promise<void> {
+    this.last.sort((one, other) => Number(one.order > other.order) - Number(one.order < other.order))
+    for (const { query } of this.last.splice(0)) this.write(query)
+    await this.send(...closing)
   }
 
   /** After this, a straggling read cannot reach a connection that another transaction now holds. */
@@ -89,8 +99,8 @@ export class Transaction implements Writer {
     this.ended = true
   }
 
-  private run(query: Sql): Promise<ArrayResult> {
+  private send(...queries: Sql[]): Promise<ArrayResult> {
     if (this.ended) return Promise.reject(new Error('The transaction has ended'))
-    return this.connection.run(compile(query))
+    return this.connection.run([...this.queued.splice(0), ...queries].map((query) => compile(query)))
   }
 }

@@ -2,12 +2,15 @@ import pg from 'pg'
 import { runBatch } from './batch'
 import { readerOver, Transaction, type ArrayResult, type Connection, type Database } from './database'
 import { isOutage } from './errors'
-import type { Statement } from './sql'
+import { sharing } from './shared-transactions'
+import { sql, type Statement } from './sql'
 
 const POOL_SIZE = 20
 const CONNECT_TIMEOUT_MS = 10_000
 /** Frees the locks of a server that vanished in the middle of a transaction. */
 const IDLE_IN_TRANSACTION_MS = 30_000
+
+const BEGIN: Statement = { text: 'BEGIN', values: [] }
 
 const nextTick = (): Promise<void> => new Promise((resolve) => process.nextTick(resolve))
 
@@ -23,7 +26,7 @@ function batching(client: pg.PoolClient): Connection {
   }
 
   return {
-    run(statement) {
+    run(added) {
       if (!open) {
         const statements: Statement[] = []
         const results = inTurn(() => {
@@ -32,7 +35,7 @@ function batching(client: pg.PoolClient): Connection {
         })
         open = { statements, results }
       }
-      const index = open.statements.push(statement) - 1
+      const index = open.statements.push(...added) - 1
       return open.results.then((results) => results[index] as ArrayResult)
     },
     script(text) {
@@ -61,11 +64,10 @@ async function inTransaction<Result>(
   connection: Connection,
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const control = (text: string): Promise<unknown> => connection.run({ text, values: [] })
   const tx = new Transaction(connection)
   try {
-    const [, result] = await Promise.all([control('BEGIN'), work(tx)])
-    await Promise.all([tx.sendWrites(), control('COMMIT')])
+    const [, result] = await Promise.all([connection.run([BEGIN]), work(tx)])
+    await tx.sendAllWrites(sql`COMMIT`)
     return result
   } catch (error) {
     tx.end()
@@ -89,12 +91,16 @@ export function openPostgres(connectionString: string, onError: (error: Error) =
   pool.on('error', () => undefined)
   pool.on('connect', (client) => client.on('error', onError))
 
+  const transaction: Database['transaction'] = (work) =>
+    withClient(pool, (client) => inTransaction(batching(client), work))
+
   return {
-    ...readerOver((statement) =>
-      withClient(pool, async (client) => (await runBatch(client, [statement]))[0] as ArrayResult),
+    ...readerOver((statements) =>
+      withClient(pool, async (client) => (await runBatch(client, statements)).at(-1) as ArrayResult),
     ),
     pool,
-    transaction: (work) => withClient(pool, (client) => inTransaction(batching(client), work)),
+    transaction,
+    sharedTransaction: sharing(transaction),
     async raw({ text, values }) {
       const { rows, rowCount } = await pool.query(text, values)
       return { rows, rowCount: rowCount ?? 0 }

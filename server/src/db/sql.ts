@@ -1,3 +1,6 @@
+import { isoTime } from '@stamp/core/rules/dates'
+import { remembered } from '@stamp/core/rules/remembered'
+
 /** A value for a jsonb column or parameter. */
 export class Json {
   constructor(readonly value: unknown) {}
@@ -32,9 +35,9 @@ export function joinSql(parts: readonly (SqlValue | Sql)[], separator: string): 
   return new Sql(['', ...parts.map((_, index) => (index < parts.length - 1 ? separator : ''))], parts)
 }
 
-function columnName(field: string): string {
-  return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)
-}
+const columnName = remembered((field: string) =>
+  field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
+)
 
 export function identifier(name: string): Sql {
   return new Sql([`"${name.replaceAll('"', '""')}"`], [])
@@ -82,14 +85,15 @@ export interface Statement {
 }
 
 /** Dates and JSON travel as text, because the two drivers encode them differently. */
-export function compile(query: Sql, into: Statement = { text: '', values: [] }): Statement {
-  query.strings.forEach((text, index) => {
-    into.text += text
-    if (index >= query.parts.length) return
-    const part = query.parts[index]
+export function compile({ strings, parts }: Sql, into: Statement = { text: '', values: [] }): Statement {
+  for (let index = 0; index < parts.length; index += 1) {
+    const part = parts[index]
+    into.text += strings[index]
     if (part instanceof Sql) compile(part, into)
-    else if (part instanceof Json) into.text += `$${into.values.push(JSON.stringify(part))}::text::jsonb`
-    else into.text += `$${into.values.push(part instanceof Date ? part.toISOString() : part)}`
-  })
+    else if (part instanceof Json)
+      into.text += `$${into.values.push(JSON.stringify(part.value))}::text::jsonb`
+    else into.text += `$${into.values.push(part instanceof Date ? isoTime(part.getTime()) : part)}`
+  }
+  into.text += strings[parts.length]
   return into
 }

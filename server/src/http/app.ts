@@ -2,28 +2,15 @@ import type { RouteKey } from '@stamp/core/contract/index'
 import type { Route } from '@stamp/core/contract/route'
 import compression from 'compression'
 import cors from 'cors'
-import express, { type Express, type RequestHandler } from 'express'
+import express, { type Express } from 'express'
 import helmet from 'helmet'
-import type { Logger } from 'pino'
 import { refuse } from '../refusal'
+import { EXPOSED_HEADERS } from './answers'
 import { dispatch, type AnyHandler } from './dispatch'
 import { answerFailures } from './failures'
 import type { Services } from './feature'
 import { openApiDocument } from './openapi'
 import { webApp } from './web-app'
-
-/** Logs the route's pattern and never the address, which can hold coordinates and codes. */
-function logRequests(log: Logger): RequestHandler {
-  return (_request, response, next) => {
-    const start = performance.now()
-    response.once('finish', () => {
-      const { route, refusal } = response.locals as { route?: string; refusal?: string }
-      if (!route) return
-      log.info({ route, status: response.statusCode, refusal, ms: Math.round(performance.now() - start) })
-    })
-    next()
-  }
-}
 
 function mountRoutes(app: Express, services: Services, routes: Record<string, Route>): void {
   // `/parties/join` must be tried before `/parties/:id`.
@@ -34,19 +21,21 @@ function mountRoutes(app: Express, services: Services, routes: Record<string, Ro
     if (!feature) continue
     const [method = '', path = ''] = key.split(' ')
     const handler = feature.handlers[routeKey] as AnyHandler
-    app[method.toLowerCase() as 'get'](
-      path,
-      dispatch(services, key, route, handler, feature.rateLimits?.[routeKey]),
-    )
+    const answer = dispatch(services, key, route, handler, feature.rateLimits?.[routeKey])
+    // What a write answers is too small to be worth compressing.
+    if (method === 'GET') app.get(path, compression(), answer)
+    else app[method.toLowerCase() as 'post'](path, answer)
   }
 }
 
 export function createApp(services: Services, routes: Record<string, Route>, webDir?: string): Express {
-  const { settings, log, features } = services
+  const { settings, features } = services
   const app = express()
   app.set('etag', false)
   app.set('trust proxy', settings.TRUST_PROXY)
-  app.use(logRequests(log))
+  app.disable('x-powered-by')
+  mountRoutes(app, services, routes)
+
   app.use(
     helmet({
       contentSecurityPolicy: false,
@@ -56,20 +45,13 @@ export function createApp(services: Services, routes: Record<string, Route>, web
       originAgentCluster: false,
     }),
   )
-  // Any origin is safe: a request carries a bearer token or nothing, never a cookie.
-  app.use(cors({ maxAge: 3600, exposedHeaders: ['Date', 'Retry-After'] }))
-  // What a write answers is too small to be worth compressing.
-  const compress = compression()
-  app.use((request, response, next) =>
-    request.method === 'GET' ? compress(request, response, next) : next(),
-  )
-
-  mountRoutes(app, services, routes)
+  app.use(cors({ maxAge: 3600, exposedHeaders: EXPOSED_HEADERS }))
+  app.use(compression())
   for (const feature of features) feature.mount?.(app, services)
   let document: object | undefined
   app.get('/openapi.json', (_request, response) => void response.json((document ??= openApiDocument(routes))))
   if (webDir) app.use(webApp(webDir, settings))
   app.use(() => refuse('not-found'))
-  app.use(answerFailures(log))
+  app.use(answerFailures(services))
   return app
 }

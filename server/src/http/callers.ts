@@ -1,18 +1,11 @@
 import type { Access } from '@stamp/core/contract/route'
-import { SIGN_IN, type Role } from '@stamp/core/rules/account'
-import { HOUR_MS, laterBy } from '@stamp/core/rules/dates'
 import type { Reader } from '../db/database'
 import { sql } from '../db/sql'
 import { hashOf, newSecret } from '../ids'
 import { refuse } from '../refusal'
+import { sessionFinder, type UserCaller } from './sessions'
 
-export interface UserCaller {
-  kind: 'user'
-  userId: string
-  tokenHash: string
-  roles: Role[]
-  merchantId: string | null
-}
+export type { UserCaller }
 
 export interface DeviceCaller {
   kind: 'device'
@@ -47,39 +40,27 @@ export function newToken(kind: keyof typeof TOKEN_PREFIX): { token: string; toke
   return { token, tokenHash: hashOf(token) }
 }
 
-type WithStatus<Caller> = (Caller & { status: string }) | undefined
-
-/** Also renews the session, but writes at most once an hour. */
-function findUser(db: Reader, tokenHash: string, now: Date): Promise<WithStatus<UserCaller>> {
-  const oldest = laterBy(now, -SIGN_IN.sessionIdleMs)
-  return db.row(sql`
-    WITH renewed AS (
-      UPDATE sessions SET last_used_at = ${now}
-      WHERE token_hash = ${tokenHash} AND last_used_at > ${oldest} AND last_used_at < ${laterBy(now, -HOUR_MS)})
-    SELECT 'user' AS kind, u.id AS user_id, s.token_hash, u.roles, u.merchant_id, u.status
-    FROM sessions s JOIN users u ON u.id = s.user_id
-    WHERE s.token_hash = ${tokenHash} AND s.last_used_at > ${oldest} AND u.status <> 'deleted'`)
-}
-
-function findDevice(db: Reader, tokenHash: string): Promise<WithStatus<DeviceCaller>> {
+function findDevice(db: Reader, tokenHash: string): Promise<(DeviceCaller & { status: string }) | undefined> {
   return db.row(sql`
     SELECT 'device' AS kind, d.id AS device_id, d.branch_id, b.merchant_id, m.status
     FROM devices d JOIN branches b ON b.id = d.branch_id JOIN merchants m ON m.id = b.merchant_id
     WHERE d.token_hash = ${tokenHash} AND d.revoked_at IS NULL AND b.closed_at IS NULL AND m.status <> 'closed'`)
 }
 
-export async function authenticate(
-  db: Reader,
-  token: string | undefined,
-  now: Date,
-): Promise<UserCaller | DeviceCaller> {
-  if (!token) refuse('signed-out')
-  const caller = token.startsWith(TOKEN_PREFIX.device)
-    ? await findDevice(db, hashOf(token))
-    : await findUser(db, hashOf(token), now)
-  if (!caller) refuse('signed-out')
-  if (caller.status === 'suspended') refuse('suspended')
-  return caller
+export type Authenticate = (token: string | undefined) => Promise<UserCaller | DeviceCaller>
+
+export function authenticator(db: Reader, clock: () => Date): Authenticate {
+  const findUser = sessionFinder(db, clock)
+  return async (token) => {
+    if (!token) refuse('signed-out')
+    const tokenHash = hashOf(token)
+    const caller = await (token.startsWith(TOKEN_PREFIX.device)
+      ? findDevice(db, tokenHash)
+      : findUser(tokenHash))
+    if (!caller) refuse('signed-out')
+    if (caller.status === 'suspended') refuse('suspended')
+    return caller
+  }
 }
 
 /** The part of the access rule that needs no input, so a stranger is turned away before the body is read. */

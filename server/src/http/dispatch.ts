@@ -2,13 +2,15 @@ import { hash } from 'node:crypto'
 import type { RouteKey } from '@stamp/core/contract/index'
 import type { Route } from '@stamp/core/contract/route'
 import type { Request, RequestHandler, Response } from 'express'
+import { z } from 'zod'
 import type { IdempotencyKey } from '../command/idempotency'
-import { runCommand, type Work } from '../command/run'
+import { runCommand, type CommandOptions, type Work } from '../command/run'
 import { originOf } from '../realtime/sockets'
-import { refuse } from '../refusal'
+import { refuse, type Refusal } from '../refusal'
+import { sendJson, sendRefusal } from './answers'
 import { readJson, readPicture } from './bodies'
-import { admit, authenticate, standAtTill, type DeviceCaller, type UserCaller } from './callers'
-import { invalidInput } from './failures'
+import { admit, standAtTill, type DeviceCaller, type UserCaller } from './callers'
+import { invalidInput, toRefusal } from './failures'
 import type { Call, Services } from './feature'
 import { createLimiter, type RateLimit } from './rate-limits'
 
@@ -56,38 +58,56 @@ export function dispatch(
   handler: AnyHandler,
   rateLimit: RateLimit | undefined,
 ): RequestHandler {
-  const { db, ports } = services
+  const { db, ports, log, authenticate } = services
   const limited = rateLimit && (rateLimit.by === 'caller' || services.mode === 'real')
   const limiter = limited ? createLimiter(db, routeKey, rateLimit) : undefined
 
-  return async (request, response) => {
-    response.locals.route = routeKey
-    const now = ports.clock()
-    // The app sets its own clock by this header.
-    response.setHeader('Date', now.toUTCString()).setHeader('Cache-Control', 'no-store')
+  let compiled: Route | undefined
+
+  async function outputFor(request: Request, response: Response, now: Date): Promise<unknown> {
+    // On first use, so that the server starts quickly.
+    const schemas = (compiled ??= {
+      ...route,
+      input: z.compile(route.input),
+      output: z.compile(route.output),
+    })
     const token = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1]
-    const identity = route.access === 'anyone' ? null : await authenticate(db, token, now)
+    const identity = route.access === 'anyone' ? null : await authenticate(token)
     if (identity) admit(identity, route.access, request.params.id)
     const callerId = identity ? idOf(identity) : undefined
 
     const answer = async (): Promise<unknown> => {
-      const input = await readInput(route, request, response)
+      const input = await readInput(schemas, request, response)
       const picture = route.takesPicture && Buffer.isBuffer(request.body) ? request.body : NO_PICTURE
       const caller =
         identity && route.access === 'till'
           ? await standAtTill(db, identity, String(input.branchId))
           : identity
-      const command = (work: Work<unknown>): Promise<unknown> => {
+      const command = (work: Work<unknown>, options?: CommandOptions): Promise<unknown> => {
         const content = routeKey + JSON.stringify(input) + (route.takesPicture ? hash('sha256', picture) : '')
         const idempotency = callerId && !route.secret ? idempotencyKey(request, callerId, content) : undefined
         const origin = identity ? originOf(identity, request.get('Socket-Id')) : undefined
-        return runCommand(services, work, { callerId, idempotency, origin })
+        return runCommand(services, work, { callerId, idempotency, origin, shares: options?.shares })
       }
       return handler({ input, caller, now, db, command, picture, services })
     }
 
+    if (!limiter) return schemas.output.parse(await answer())
     const who = (rateLimit?.by === 'caller' ? callerId : undefined) ?? (request.ip ?? '').slice(0, 64)
-    const output = await (limiter ? limiter(who, answer) : answer())
-    response.json(route.output.parse(output))
+    return schemas.output.parse(await limiter(who, answer))
+  }
+
+  return async (request, response) => {
+    const [start, now] = [performance.now(), ports.clock()]
+    let refusal: Refusal | undefined
+    try {
+      sendJson(response, 200, await outputFor(request, response, now), now)
+    } catch (error) {
+      refusal = toRefusal(error, log)
+      sendRefusal(response, refusal, now)
+    }
+    // The route's pattern and never the address, which can hold coordinates and codes.
+    const ms = Math.round(performance.now() - start)
+    log.info({ route: routeKey, status: response.statusCode, refusal: refusal?.code, ms })
   }
 }

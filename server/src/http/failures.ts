@@ -1,8 +1,10 @@
 import type { ErrorRequestHandler } from 'express'
 import type { Logger } from 'pino'
 import type { z } from 'zod'
+import type { CommandServices } from '../command/run'
 import { isOutage } from '../db/errors'
 import { Refusal } from '../refusal'
+import { sendRefusal } from './answers'
 import { tooLarge } from './bodies'
 
 export function invalidInput(error: z.ZodError): Refusal {
@@ -25,13 +27,7 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
   return new Refusal(isOutage(error) ? 'unavailable' : 'server-error')
 }
 
-export function answerFailures(log: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
-    if (response.headersSent) return next(error)
-    const refusal = toRefusal(error, log)
-    const { seconds } = refusal.details
-    if (refusal.status === 429 && typeof seconds === 'number') response.set('Retry-After', String(seconds))
-    response.locals.refusal = refusal.code
-    response.status(refusal.status).json(refusal.body)
-  }
+export function answerFailures({ log, ports }: CommandServices): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) =>
+    response.headersSent ? next(error) : sendRefusal(response, toRefusal(error, log), ports.clock())
 }

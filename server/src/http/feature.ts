@@ -2,15 +2,16 @@ import type { Contract, OutputOf, ParsedInputOf, RouteKey } from '@stamp/core/co
 import type { ClientEvents, ServerEvents } from '@stamp/core/contract/realtime'
 import type { Router } from 'express'
 import type { Socket } from 'socket.io'
-import type { CommandHooks, CommandServices, Work } from '../command/run'
+import type { CommandHooks, CommandOptions, CommandServices, Work } from '../command/run'
 import type { Reader } from '../db/database'
 import type { Sql } from '../db/sql'
 import type { WebSettings } from '../settings'
-import type { CallerByAccess, UserCaller } from './callers'
+import type { Authenticate, CallerByAccess, UserCaller } from './callers'
 import type { RateLimit } from './rate-limits'
 
 export interface Services extends CommandServices {
   features: readonly Feature[]
+  authenticate: Authenticate
   settings: WebSettings
   mode: 'real' | 'stand-in' | 'demo'
 }
@@ -22,7 +23,7 @@ export interface Call<Key extends RouteKey> {
   /** For reads outside a command. Inside one, read through its `tx`. */
   db: Reader
   /** Runs the route's write. Its result is the answer, which a repeated `Idempotency-Key` gets again. */
-  command: (work: Work<OutputOf<Key>>) => Promise<OutputOf<Key>>
+  command: (work: Work<OutputOf<Key>>, options?: Pick<CommandOptions, 'shares'>) => Promise<OutputOf<Key>>
   /** The body of a route that takes a picture. */
   picture: Buffer
   services: Services

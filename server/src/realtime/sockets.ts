@@ -1,4 +1,4 @@
-import { authenticate, type DeviceCaller, type UserCaller } from '../http/callers'
+import type { DeviceCaller, UserCaller } from '../http/callers'
 import type { AppSocket, Services } from '../http/feature'
 import { toRefusal } from '../http/failures'
 import { deviceRoom, merchantRoom, sessionRoom, userRoom, type Origin } from './rooms'
@@ -20,12 +20,12 @@ export function originOf(caller: UserCaller | DeviceCaller, socketId = ''): Orig
 
 /** Lets in only sockets with a live token, and puts each in its own rooms. */
 export function acceptSockets(services: Services): void {
-  const { db, ports, realtime, features, log } = services
+  const { authenticate, realtime, features, log } = services
   const callers = new WeakMap<AppSocket, UserCaller | DeviceCaller>()
 
   realtime.io.use((socket, next) => {
     const token: unknown = socket.handshake.auth.token
-    authenticate(db, typeof token === 'string' ? token : undefined, ports.clock()).then(
+    authenticate(typeof token === 'string' ? token : undefined).then(
       (caller) => {
         callers.set(socket, caller)
         next()

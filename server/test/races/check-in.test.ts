@@ -6,7 +6,7 @@ import { openPostgres } from '../../src/db/postgres'
 import { upgraded } from '../../src/open-database'
 import { checkInAt } from '../support/check-ins'
 import { newPostgresUrl } from '../support/databases'
-import { outcomes, START, useWorld, World } from '../support/world'
+import { metresNorthOf, outcomes, START, useWorld, World } from '../support/world'
 
 const world = useWorld()
 const times = <Result>(count: number, act: (index: number) => Result) =>
@@ -41,6 +41,28 @@ test('check-ins at eight shops at once keep to the allowance, and pay the day’
     silver: 20,
     streakDays: 3,
   })
+})
+
+test('in a rush at three shops, each player gets their own answer, and each shop its own count', async () => {
+  const shops = await Promise.all(times(3, () => world.shop()))
+  const players = await Promise.all(times(48, (index) => world.player({ xp: index })))
+  const isFar = (index: number) => index % 4 === 0
+  for (let day = 1; day <= 2; day++) {
+    const replies = await Promise.all(
+      players.map((player, index) => {
+        const shop = shops[index % 3]!
+        return checkInAt(player, isFar(index) ? { ...shop, place: metresNorthOf(shop.place, 500) } : shop)
+      }),
+    )
+    expect(replies.map(({ body }) => body.code ?? [body.userId, body.xp])).toEqual(
+      players.map(({ id }, index) => (isFar(index) ? 'too-far' : [id, index + (day === 1 ? 10 : 25)])),
+    )
+    for (const { owner, merchantId } of shops) {
+      const { days } = await owner.call('GET /merchants/:id/analytics', { id: merchantId, days: 7 })
+      expect(days.at(-1)).toMatchObject({ checkIns: 12 })
+    }
+    await world.advance(DAY_MS)
+  }
 })
 
 /** Stands before PostgreSQL and counts the batches sent to it. */

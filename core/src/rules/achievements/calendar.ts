@@ -1,4 +1,5 @@
 import { addDays, type LocalDate } from '../dates'
+import { remembered } from '../remembered'
 import { mondayOf } from '../weeks'
 import { SEASONS, type Season } from './seasons'
 
@@ -31,7 +32,7 @@ function round(track: string, firstDay: LocalDate, lastDay: LocalDate): Round {
   return { track, key: `${track} ${firstDay}`, lastDay }
 }
 
-export function roundsOn(day: LocalDate): Round[] {
+export const roundsOn = remembered((day: LocalDate): readonly Round[] => {
   const monday = mondayOf(day)
   const { season, firstDay, lastDay } = seasonFrom(day)
   return [
@@ -40,4 +41,4 @@ export function roundsOn(day: LocalDate): Round[] {
     { track: 'milestone', key: 'milestone', lastDay: null },
     ...(firstDay <= day ? [round(season.key, firstDay, lastDay)] : []),
   ]
-}
+})

@@ -43,12 +43,13 @@ export const ACHIEVEMENTS: readonly Achievement[] = [
   ...SEASONS.flatMap((season) => expand('seasonal', season.goals, season.key)),
 ]
 
-const byMeasure = new Map<string, Achievement[]>()
+const byTrack = new Map<string, Map<Measure, Achievement[]>>()
 for (const achievement of ACHIEVEMENTS) {
-  const key = `${achievement.track} ${achievement.measure}`
-  byMeasure.set(key, [...(byMeasure.get(key) ?? []), achievement])
+  const { track, measure } = achievement
+  const byMeasure = byTrack.get(track) ?? new Map<Measure, Achievement[]>()
+  byTrack.set(track, byMeasure.set(measure, [...(byMeasure.get(measure) ?? []), achievement]))
 }
 
 export function achievementsOver(track: string, measure: Measure): Achievement[] | undefined {
-  return byMeasure.get(`${track} ${measure}`)
+  return byTrack.get(track)?.get(measure)
 }

@@ -1,6 +1,7 @@
 import type { Activity } from '../activity'
 import { addDays, type LocalDate } from '../dates'
 import type { PlayerState } from '../player'
+import { remembered } from '../remembered'
 import { playerDay } from '../streak'
 import { dateIn } from '../zones'
 import { roundsOn } from './calendar'
@@ -24,11 +25,15 @@ function dayAt(player: Achiever, instant: Date): LocalDate {
 }
 
 /** Yesterday's rounds stay for an undo just after midnight, and tomorrow's for a player who has gone west. */
+const roundsKeptOn = remembered(
+  (today: LocalDate) =>
+    new Set([-1, 0, 1].flatMap((days) => roundsOn(addDays(today, days)).map(({ key }) => key))),
+)
+
 function dropPastRounds(player: Achiever, today: LocalDate): void {
-  const dated = Object.keys(player.counters).filter((key) => key.includes(' '))
-  if (dated.length === 0) return
-  const kept = [-1, 0, 1].flatMap((days) => roundsOn(addDays(today, days)).map(({ key }) => key))
-  for (const key of dated) if (!kept.includes(key)) delete player.counters[key]
+  for (const key of Object.keys(player.counters)) {
+    if (key.includes(' ') && !roundsKeptOn(today).has(key)) delete player.counters[key]
+  }
 }
 
 /** Moves the player's counters, in place, and gives the goals that they crossed. */

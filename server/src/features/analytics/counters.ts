@@ -18,6 +18,10 @@ function shardOf(userId: string): number {
   return parseInt(userId.slice(-2), 16) % SHARDS
 }
 
+function rowOrder(userId: string, { branchId, branchDay }: AtBranch): string {
+  return `${branchId} ${branchDay} ${shardOf(userId)}`
+}
+
 /** One statement and no read, because this runs inside every check-in. */
 function countCheckIn(userId: string, { merchantId, branchId, branchDay }: AtBranch, now: Date): Sql {
   return sql`
@@ -44,10 +48,13 @@ function countRedemption(userId: string, { merchantId, branchId, branchDay }: At
 export function countActivities(tx: Command, player: Player, activities: Activity[]): void {
   for (const activity of activities) {
     if (activity.kind === 'checked-in') {
-      tx.write(countCheckIn(player.id, activity, tx.now))
+      tx.writeLast(rowOrder(player.id, activity), countCheckIn(player.id, activity, tx.now))
       tx.changed(merchantRoom(activity.merchantId))
     } else if (activity.kind === 'coupon-redeemed') {
-      tx.write(countRedemption(player.id, activity, activity.undoes ? -1 : 1))
+      tx.writeLast(
+        rowOrder(player.id, activity),
+        countRedemption(player.id, activity, activity.undoes ? -1 : 1),
+      )
       tx.changed(merchantRoom(activity.merchantId))
     } else if (activity.kind === 'card-redeemed') {
       tx.changed(merchantRoom(activity.merchantId))

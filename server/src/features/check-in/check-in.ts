@@ -1,4 +1,5 @@
 import type { CheckInResult, Pin } from '@stamp/core/contract/check-in'
+import type { ParsedInputOf } from '@stamp/core/contract/index'
 import { decideCheckIn, type AcceptedCheckIn } from '@stamp/core/rules/check-in'
 import { standingAt } from '@stamp/core/rules/standing'
 import { wallClock } from '@stamp/core/rules/zones'
@@ -9,7 +10,7 @@ import { adjustBalance } from '../../economy/balances'
 import { payReward } from '../../economy/issue'
 import { platformTemplate } from '../../economy/platform'
 import type { Handler } from '../../http/feature'
-import { Refusal, refuse } from '../../refusal'
+import { Refusal } from '../../refusal'
 import { readPin } from './pins'
 
 async function record(
@@ -63,20 +64,25 @@ async function record(
   }
 }
 
+async function checkIn(
+  tx: Command,
+  userId: string,
+  input: ParsedInputOf<'POST /check-ins'>,
+): Promise<CheckInResult | Refusal> {
+  const [player, branch] = await Promise.all([tx.lockPlayer(userId), readPin(tx, input.branchId, userId)])
+  if (!branch) {
+    tx.leaveAlone(player)
+    return new Refusal('branch-not-found')
+  }
+
+  const decision = decideCheckIn(player, branch, input, tx.now)
+  if (!decision.refusal) return record(tx, player, branch, decision)
+
+  if (decision.timeZone) player.timeZone = decision.timeZone
+  else tx.leaveAlone(player)
+  return new Refusal(decision.refusal.code, decision.refusal.details)
+}
+
 /** Round trips: the session, the lock with the branch, the listeners' reads if any, the writes with the commit. */
 export const postCheckIn: Handler<'POST /check-ins'> = ({ command, caller, input }) =>
-  command(async (tx) => {
-    const [player, branch] = await Promise.all([
-      tx.lockPlayer(caller.userId),
-      readPin(tx, input.branchId, caller.userId),
-    ])
-    if (!branch) refuse('branch-not-found')
-
-    const decision = decideCheckIn(player, branch, input, tx.now)
-    if (!decision.refusal) return record(tx, player, branch, decision)
-
-    const refusal = new Refusal(decision.refusal.code, decision.refusal.details)
-    if (!decision.timeZone) throw refusal
-    player.timeZone = decision.timeZone
-    return refusal
-  })
+  command((tx) => checkIn(tx, caller.userId, input), { shares: true })

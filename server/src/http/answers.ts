@@ -1,0 +1,29 @@
+import type { OutgoingHttpHeaders, ServerResponse } from 'node:http'
+import type { Refusal } from '../refusal'
+
+/** Any origin is safe: a request carries a bearer token or nothing, never a cookie. */
+export const EXPOSED_HEADERS = 'Date,Retry-After'
+
+/** Written out, because helmet, cors and `response.json` together took a tenth of a check-in's time. */
+const HEADERS: OutgoingHttpHeaders = {
+  'Content-Type': 'application/json; charset=utf-8',
+  'Cache-Control': 'no-store',
+  'X-Content-Type-Options': 'nosniff',
+  'Strict-Transport-Security': 'max-age=31536000; includeSubDomains',
+  'Access-Control-Allow-Origin': '*',
+  'Access-Control-Expose-Headers': EXPOSED_HEADERS,
+}
+
+/** The app sets its own clock by the Date header. */
+export function sendJson(response: ServerResponse, status: number, body: unknown, now: Date): void {
+  const text = JSON.stringify(body)
+  response
+    .writeHead(status, { ...HEADERS, Date: now.toUTCString(), 'Content-Length': Buffer.byteLength(text) })
+    .end(text)
+}
+
+export function sendRefusal(response: ServerResponse, { status, body, details }: Refusal, now: Date): void {
+  if (status === 429 && typeof details.seconds === 'number')
+    response.setHeader('Retry-After', details.seconds)
+  sendJson(response, status, body, now)
+}
