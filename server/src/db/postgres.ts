@@ -7,6 +7,8 @@ import { sql, type Statement } from './sql'
 
 const POOL_SIZE = 20
 const CONNECT_TIMEOUT_MS = 10_000
+/** A new connection starts with cold caches and no prepared statements, so one is kept through a lull. */
+const KEEP_IDLE_MS = 300_000
 /** Frees the locks of a server that vanished in the middle of a transaction. */
 const IDLE_IN_TRANSACTION_MS = 30_000
 
@@ -83,6 +85,7 @@ export function openPostgres(connectionString: string, onError: (error: Error) =
   const pool = new pg.Pool({
     connectionString,
     max: POOL_SIZE,
+    idleTimeoutMillis: KEEP_IDLE_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_MS,
     keepAlive: true,
