@@ -12,16 +12,13 @@ import { ShopList, type ListKind } from './ShopList'
 import { ShopMap } from './ShopMap'
 import { useChosenShop } from './useChosenShop'
 
-/** About what a sheet covers, until one has been measured. */
-const USUAL_SHEET_HEIGHT = 320
-
 export function MapScreen({ branchId }: { branchId?: string }): ReactElement {
   const styles = useStyles()
   const around = useSurroundings()
   const flow = useCheckIn(around.today)
   const choice = useChosenShop(around, branchId)
   const [list, setList] = useState<ListKind | null>(null)
-  const [sheetHeight, setSheetHeight] = useState(USUAL_SHEET_HEIGHT)
+  const [sheetHeight, setSheetHeight] = useState(0)
   const isDenied = isBlocked(around.access)
   const canMap = HAS_MAP && !isDenied
 

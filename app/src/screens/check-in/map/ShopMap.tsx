@@ -30,6 +30,8 @@ import type { Choice } from './useChosenShop'
 
 /** On a shorter screen, or with larger text, a notice and a sheet together would leave no map. */
 const SHORTEST_FOR_BOTH = 660
+/** Kept clear for a sheet, which is shorter until its quests have loaded. */
+const USUAL_SHEET_HEIGHT = 320
 const LOOKS = { near: 'solid', far: 'outline', visited: 'quiet' } as const
 const LAYERS = { visited: 1, far: 2, near: 3, chosen: 4 }
 
@@ -81,7 +83,10 @@ export function ShopMap({ around, choice, sheetHeight, onList }: ShopMapProps): 
           camera={camera}
           me={fix}
           markers={[...shops, ...linked].map((shop) => markerOf(shop, choice))}
-          inset={{ top: top + space.lg + headHeight, bottom: choice.shop ? sheetHeight : clearance }}
+          inset={{
+            top: top + space.lg + headHeight,
+            bottom: choice.shop ? Math.max(sheetHeight, USUAL_SHEET_HEIGHT) : clearance,
+          }}
           reveal={choice.shop}
           onPress={choice.clear}
         />
