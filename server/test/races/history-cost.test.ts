@@ -3,6 +3,8 @@ import type { Reader } from '../../src/db/database'
 import { sql } from '../../src/db/sql'
 import { readTemplates } from '../../src/economy/templates'
 import { listOpenAirdrops } from '../../src/features/airdrops/claim'
+import { readHistory } from '../../src/features/check-in/history'
+import { readPool } from '../../src/features/draws/pool'
 import type { Person } from '../../src/stand-in/client'
 import { drop } from '../support/shops'
 import { START, World, type Shop } from '../support/world'
@@ -74,4 +76,40 @@ test('the open airdrops are found with one plan, which reads neither ended ones 
   // PostgreSQL always plans the first five afresh.
   expect(timesPlanned).toEqual({ times: 5 })
   expect(await rowsReadBy(list)).toBeLessThan(FEW_ROWS)
+})
+
+test('a page of check-ins reads no more than itself, although most players have only one', async () => {
+  await world.db.rows(sql`
+    WITH crowd AS (
+      INSERT INTO users SELECT (jsonb_populate_record(u, jsonb_build_object(
+        'id', gen_random_uuid(), 'email', n || '@example.com', 'handle', 'n' || n, 'handle_key', 'n' || n))).*
+      FROM users u, generate_series(1, ${10 * HISTORY}::int) n WHERE u.id = ${player.id} RETURNING id)
+    INSERT INTO check_ins (id, user_id, branch_id, merchant_id, day, at, xp_awarded)
+    SELECT gen_random_uuid(), id, ${shop.branchId}, ${shop.merchantId}, date '2027-03-01' - ago, now(), 10
+    FROM (SELECT id, 0 AS ago FROM crowd UNION ALL SELECT ${player.id}, generate_series(1, ${HISTORY}::int)) days`)
+  await world.db.rows(sql`ANALYZE`)
+  const page = async (db: Reader) => {
+    expect(
+      (await readHistory({ db, caller: { userId: player.id }, input: { limit: 5 } })).items,
+    ).toHaveLength(5)
+  }
+  expect(await rowsReadBy(page)).toBeLessThan(FEW_ROWS)
+})
+
+test('the first draw from a box does not search the draws from others', async () => {
+  const gachaPool = [{ templateId: await shop.mint('coupon'), weight: 1 }]
+  const [usual, untried] = [
+    await shop.mint('mystery-box', { gachaPool }),
+    await shop.mint('mystery-box', { gachaPool }),
+  ]
+  const [itemId] = await world.give(player, usual)
+  await world.db.rows(sql`
+    INSERT INTO draws (id, user_id, kind, item_id, template_id, prize_item_id, stamps_paid, odds, guaranteed, misses,
+      new_to_collection, at)
+    SELECT gen_random_uuid(), ${player.id}, 'gacha', ${itemId}, ${usual}, ${itemId}, 0, '[]', false, 0, false, now()
+    FROM generate_series(1, ${HISTORY}::int)`)
+  await world.db.rows(sql`ANALYZE`)
+  const box = (await readTemplates(world.db, [untried], world.now)).get(untried)
+  const pool = (db: Reader) => readPool(db, player.id, box, Promise.resolve(new Map()), world.now)
+  expect(await rowsReadBy(pool)).toBeLessThan(FEW_ROWS)
 })

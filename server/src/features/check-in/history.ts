@@ -52,7 +52,8 @@ export const readCalendar: Handler<'GET /streak/calendar'> = async ({ db, caller
 
 export const readHistory: Handler<'GET /check-ins'> = async ({ db, caller, input: { cursor, limit } }) => {
   const after = readCursor(cursor, historyCursor)
-  const newestFirst = sql`ORDER BY day DESC, id DESC LIMIT ${limit + 1}`
+  // Whole days, in the index's own order: sorting by id too would make a cached plan read all of the history.
+  const newestFirst = sql`ORDER BY day DESC FETCH FIRST (${limit + 1}::int) ROWS WITH TIES`
   const rest = after ? sql`AND (day, id) < (${after[0]}, ${after[1]}) ${newestFirst}` : newestFirst
   return toPage(await readCheckIns(db, caller.userId, rest), limit, (row) => [row.day, row.id])
 }

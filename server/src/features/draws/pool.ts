@@ -48,8 +48,10 @@ export async function readPool(
   const [templates, held, last] = await Promise.all([
     prizes,
     heldAmong(db, userId, prizeIdsOf(source), now),
+    // As a range, so that only the index by template fits, and a first draw does not search all of the others.
     db.row<{ misses: number }>(sql`SELECT misses FROM draws
-      WHERE user_id = ${userId} AND template_id = ${source.id} ORDER BY position DESC LIMIT 1`),
+      WHERE user_id = ${userId} AND template_id BETWEEN ${source.id} AND ${source.id}
+      ORDER BY template_id DESC, position DESC LIMIT 1`),
   ])
   const candidates = (source.gachaPool ?? []).flatMap(({ templateId, weight }): Prize[] => {
     const template = templates.get(templateId)
