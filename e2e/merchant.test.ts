@@ -62,9 +62,9 @@ test('an owner closes a branch at the limit, adds one from pasted coordinates, a
 
   await tap(page, '4 Border Road')
   await tap(page, 'Time zone')
-  await see(page, 'Europe/Madrid')
+  await see(page, 'Madrid')
   await shot(page, 'merchant-zones')
-  await tap(page, 'Europe/Madrid', 'radio')
+  await tap(page, 'Madrid', 'radio')
   await seeNo(page, /It is .* there/)
   await shot(page, 'merchant-branch')
   await tap(page, 'Edit branch')

@@ -60,7 +60,7 @@ test('an owner builds a gacha from its odds, renames it and retires it', async (
   await tap(page, 'Add a prize')
   await tap(page, 'Tide glass')
   await tap(page, 'Mint')
-  await see(page, 'Add a prize with no supply limit, so that the pool cannot run dry.')
+  await see(page, 'Prizes: Add a prize with no supply limit, so that the pool cannot run dry.')
   await tap(page, 'Add a prize')
   await tap(page, 'Extra shot')
   await fill(page, 'Weight of Extra shot', '15')

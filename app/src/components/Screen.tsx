@@ -9,6 +9,7 @@ import { t } from '../i18n'
 import { useIsVisible } from '../state'
 import { makeStyles, useTheme } from '../theme'
 import { Banner } from './Banner'
+import { MarkFieldContext } from './form/FieldFrame'
 import { LeaveGuard } from './form/LeaveGuard'
 import type { FormStatus } from './form/useAppForm'
 import { IconButton } from './IconButton'
@@ -92,7 +93,7 @@ export function Screen({
     <>
       {(intro !== undefined || form) && <View style={styles.bar} />}
       {intro !== undefined && <Text tone="muted">{intro}</Text>}
-      {children}
+      <MarkFieldContext value={form?.markField}>{children}</MarkFieldContext>
     </>
   )
 

@@ -1,4 +1,5 @@
 import type { ItemSummary } from '@stamp/core/contract/shapes'
+import type { Category } from '@stamp/core/rules/merchants'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { itemName } from '../../i18n'
@@ -10,11 +11,13 @@ import { RarityTag } from './RarityTag'
 
 interface ItemRowProps extends Omit<RowProps, 'title' | 'subtitle' | 'icon' | 'leading'> {
   item: ItemSummary
+  /** Gives a stamp its shop's glyph. */
+  category?: Category
   /** Follows the rarity. */
   subtitle?: string
 }
 
-export function ItemRow({ item, subtitle, ...row }: ItemRowProps): ReactElement {
+export function ItemRow({ item, category, subtitle, ...row }: ItemRowProps): ReactElement {
   const styles = useStyles()
   const facts = (
     <View style={styles.facts}>
@@ -26,7 +29,14 @@ export function ItemRow({ item, subtitle, ...row }: ItemRowProps): ReactElement 
       ) : null}
     </View>
   )
-  return <Row {...row} title={itemName(item)} subtitle={facts} leading={<ItemArt item={item} size={40} />} />
+  return (
+    <Row
+      {...row}
+      title={itemName(item)}
+      subtitle={facts}
+      leading={<ItemArt item={item} size={40} category={category} />}
+    />
+  )
 }
 
 const useStyles = makeStyles(({ space }) => ({

@@ -1,7 +1,12 @@
-import type { ReactElement, ReactNode } from 'react'
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { makeStyles } from '../../theme'
 import { Text } from '../Text'
+
+/** Tells the form of an error that a field is showing, and gives the way to take it back. */
+export type MarkField = (summary: string) => () => void
+
+export const MarkFieldContext = createContext<MarkField | undefined>(undefined)
 
 interface FieldFrameProps {
   label: string
@@ -13,6 +18,8 @@ interface FieldFrameProps {
 /** A field's label above it, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
   const styles = useStyles()
+  const markField = use(MarkFieldContext)
+  useEffect(() => (error ? markField?.(`${label}: ${error}`) : undefined), [markField, label, error])
   return (
     <View style={styles.field}>
       <Text variant="strong">{label}</Text>

@@ -1,18 +1,20 @@
-import { useRef, useState } from 'react'
+import { useCallback, useRef, useState } from 'react'
 import {
   get,
   useForm,
   type DefaultValues,
+  type FieldError,
   type FieldValues,
   type Path,
   type UseFormReturn,
 } from 'react-hook-form'
-import { t } from '../../i18n'
 import type { Failure, FailureCode, Outcome } from '../../state'
+import type { MarkField } from './FieldFrame'
 
 export interface FormStatus {
-  /** Why the last submit failed, when that belongs to no single field. */
+  /** Why the last submit failed, when that belongs to no single field or to one that may be out of sight. */
   problem: string | undefined
+  markField: MarkField
   unsaved: boolean
   /** A submit is running, so the handler may leave the screen without a question. */
   isSaving: () => boolean
@@ -35,12 +37,18 @@ export function useAppForm<Values extends FieldValues>(
   const form = useForm<Values>({ defaultValues })
   const [problem, setProblem] = useState<string>()
   const saving = useRef(false)
+  const [marks, setMarks] = useState<{ summary: string }[]>([])
+  const markField = useCallback<MarkField>((summary) => {
+    const mark = { summary }
+    setMarks((others) => [...others, mark])
+    return () => setMarks((all) => all.filter((other) => other !== mark))
+  }, [])
 
   function showFailure(failure: Failure, chosen: Path<Values> | undefined): void {
     const named = failure.details.field
     const isField = typeof named === 'string' && get(form.getValues(), named) !== undefined
     const field = chosen ?? (isField ? (named as Path<Values>) : undefined)
-    if (field) form.setError(field, { message: failure.message }, { shouldFocus: true })
+    if (field) form.setError(field, { type: 'refusal', message: failure.message }, { shouldFocus: true })
     else setProblem(failure.message)
   }
 
@@ -59,13 +67,15 @@ export function useAppForm<Values extends FieldValues>(
     }
   }
 
-  // On a long form the marked field may be out of sight.
   const { errors, isDirty } = form.formState
-  const hasMarkedFields = Object.keys(errors).length > 0 && Object.keys(defaultValues).length > 3
+  const isLong = Object.keys(defaultValues).length > 3
+  // A refusal may name a field that shows no error, such as a switch.
+  const refusal = Object.values(errors as Record<string, FieldError>).find(({ type }) => type === 'refusal')
   return {
     ...form,
     submit,
-    problem: problem ?? (hasMarkedFields ? t('form.checkFields') : undefined),
+    problem: problem ?? (isLong ? (marks[0]?.summary ?? refusal?.message) : undefined),
+    markField,
     unsaved: isDirty,
     isSaving: () => saving.current,
   }

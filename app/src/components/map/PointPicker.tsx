@@ -49,6 +49,7 @@ export function PointPicker({ value, onChange }: PointPickerProps): ReactElement
   const pin = { id: 'pin', look: 'pin', layer: 1, view: <PinDisc icon="map-pin" look="solid" chosen /> }
   return (
     <View style={styles.picker}>
+      <Button variant="outline" icon="crosshair" label={t('checkIn.picker.here')} onPress={placeHere} />
       {HAS_MAP && camera && (
         <>
           <View style={styles.map}>
@@ -62,7 +63,6 @@ export function PointPicker({ value, onChange }: PointPickerProps): ReactElement
           <Text variant="caption">{t('checkIn.picker.label')}</Text>
         </>
       )}
-      <Button variant="outline" icon="crosshair" label={t('checkIn.picker.here')} onPress={placeHere} />
     </View>
   )
 }

@@ -93,7 +93,6 @@ export const merchants = {
     nextStamp: 'Print your QR for the counter',
     nextStampHint: 'Customers scan it to open their card, and you stamp it at the till.',
     rewards: 'Rewards',
-    stampCard: 'Stamp card',
     items: 'Items',
     itemsHint: 'Coupons, badges, collectibles and more',
     quests: 'Quests',

@@ -38,7 +38,6 @@ export const shared = {
     wholeNumber: 'Enter a whole number, such as 12.',
     number: 'Enter a number, such as 12.5.',
     between: 'Enter a number from {{min}} to {{max}}.',
-    checkFields: 'Check the marked fields.',
     leaveTitle: 'Discard your changes?',
     leaveMessage: 'What you entered has not been saved.',
     discard: 'Discard',

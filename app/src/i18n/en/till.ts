@@ -4,7 +4,8 @@ export const till = {
   owner: 'Owner',
   next: 'Next customer',
   readyForNext: 'Ready for the next customer.',
-  valid: 'Valid – {{item}}, @{{handle}}',
+  valid: 'Valid',
+  validFor: ' – {{item}}, @{{handle}}',
   terms: 'Terms: {{terms}}',
   confirm: 'Confirm',
   stamps_one: '{{count}} stamp',
@@ -13,6 +14,7 @@ export const till = {
   cardFull: '{{stamps}} of {{required}}: the card is full. They can redeem {{reward}} in their app.',
   doubleStamps: 'Double stamps: what you give counts twice.',
   justServed: 'This customer was served a moment ago.',
+  alreadyHeld: 'This customer already has it, and can hold only one.',
   quotaSpent: 'Nothing was given: the shop has too little mint quota left. Stamps need none.',
   quantity: 'Quantity',
   note: 'Note for the customer (optional)',
@@ -29,7 +31,7 @@ export const till = {
     photo: 'Photo',
   },
   hint: {
-    scan: 'Point the camera at a customer’s code or a coupon.',
+    scan: 'Scan a customer’s code to give a stamp, or a coupon to redeem it.',
     type: 'Type the code under the QR, or use a barcode scanner.',
     photo: 'Photograph a printed or on-screen code, or choose a picture of one.',
   },
@@ -56,8 +58,8 @@ export const till = {
     usedAt: '{{when}} at {{branch}}',
   },
   done: {
-    grant: 'Gave {{entry}}',
-    redemption: 'Redeemed {{entry}}',
+    grant: 'Gave',
+    redemption: 'Redeemed',
   },
   entry: {
     grant: '{{what}} to @{{handle}}',
@@ -120,7 +122,7 @@ export const till = {
   pair: {
     title: 'Pair this device',
     intro:
-      'Ask the owner for a pairing code, from Devices in their dashboard. This device then opens straight into the till, with no account.',
+      'Ask the owner for a pairing code, from Staff devices in My shop. This device then opens straight into the till, with no account.',
     code: 'Pairing code',
     length: 'A pairing code has {{length}} letters and digits.',
     action: 'Pair',
@@ -139,8 +141,8 @@ export const till = {
     unpairHint: 'It will need a new code from the owner to be a till again.',
   },
   devices: {
-    title: 'Devices',
-    intro: '{{used}} of {{limit}} paired. Your own phone always works and takes no place.',
+    title: 'Staff devices',
+    intro: '{{used}} of {{limit}} paired. Your own phone always works, and does not count.',
     empty: 'No staff devices',
     emptyHint: 'Pair a phone or tablet so that staff can use this branch’s till, and nothing else.',
     pair: 'Pair a device',
@@ -159,7 +161,7 @@ export const till = {
     revoked: '{{label}} was revoked',
   },
   qr: {
-    title: 'QR code',
+    title: 'Printed QR',
     intro: 'Put this by the till. It opens a customer’s code, stamp card and coupons for this branch.',
     label: 'QR code for {{branch}}',
     call: 'Scan for your stamps and coupons',

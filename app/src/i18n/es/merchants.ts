@@ -96,7 +96,6 @@ export const merchants: Translation<typeof english> = {
     nextStamp: 'Imprime tu QR para el mostrador',
     nextStampHint: 'Los clientes lo escanean para abrir su tarjeta y tú la sellas en caja.',
     rewards: 'Premios',
-    stampCard: 'Tarjeta de sellos',
     items: 'Objetos',
     itemsHint: 'Cupones, insignias, coleccionables y más',
     quests: 'Misiones',

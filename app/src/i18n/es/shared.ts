@@ -42,7 +42,6 @@ export const shared: Translation<typeof english> = {
     wholeNumber: 'Escribe un número entero, como 12.',
     number: 'Escribe un número, como 12,5.',
     between: 'Escribe un número entre {{min}} y {{max}}.',
-    checkFields: 'Revisa los campos marcados.',
     leaveTitle: '¿Descartar los cambios?',
     leaveMessage: 'Lo que has escrito no se ha guardado.',
     discard: 'Descartar',

@@ -8,7 +8,8 @@ export const till: Translation<typeof english> = {
   owner: 'Propietario',
   next: 'Siguiente cliente',
   readyForNext: 'Lista para el siguiente cliente.',
-  valid: 'Válido – {{item}}, @{{handle}}',
+  valid: 'Válido',
+  validFor: ' – {{item}}, @{{handle}}',
   terms: 'Condiciones: {{terms}}',
   confirm: 'Confirmar',
   stamps_one: '{{count}} sello',
@@ -17,6 +18,7 @@ export const till: Translation<typeof english> = {
   cardFull: '{{stamps}} de {{required}}: tarjeta completa. Puede canjear {{reward}} en su app.',
   doubleStamps: 'Sellos dobles: lo que des cuenta el doble.',
   justServed: 'Este cliente fue atendido hace un momento.',
+  alreadyHeld: 'Este cliente ya lo tiene, y solo puede tener uno.',
   quotaSpent: 'No se entregó nada: a la tienda no le queda cuota suficiente. Los sellos no la gastan.',
   quantity: 'Cantidad',
   note: 'Nota para el cliente (opcional)',
@@ -32,7 +34,7 @@ export const till: Translation<typeof english> = {
     photo: 'Foto',
   },
   hint: {
-    scan: 'Apunta la cámara al código de un cliente o a un cupón.',
+    scan: 'Escanea el código de un cliente para darle un sello, o un cupón para canjearlo.',
     type: 'Escribe el código que hay bajo el QR o usa un lector de códigos.',
     photo: 'Fotografía un código impreso o en pantalla, o elige una imagen.',
   },
@@ -60,8 +62,8 @@ export const till: Translation<typeof english> = {
     usedAt: '{{when}} en {{branch}}',
   },
   done: {
-    grant: 'Entregado: {{entry}}',
-    redemption: 'Canjeado: {{entry}}',
+    grant: 'Entregado',
+    redemption: 'Canjeado',
   },
   entry: {
     grant: '{{what}} a @{{handle}}',
@@ -124,7 +126,7 @@ export const till: Translation<typeof english> = {
   pair: {
     title: 'Vincular dispositivo',
     intro:
-      'Pide al propietario un código de vinculación, desde Dispositivos en su panel. Este dispositivo abrirá directamente la caja, sin cuenta.',
+      'Pide al propietario un código de vinculación, desde Dispositivos del personal, en Mi tienda. Este dispositivo abrirá directamente la caja, sin cuenta.',
     code: 'Código de vinculación',
     length: 'Un código de vinculación tiene {{length}} letras y cifras.',
     action: 'Vincular',
@@ -164,7 +166,7 @@ export const till: Translation<typeof english> = {
     revoked: 'Se revocó {{label}}',
   },
   qr: {
-    title: 'Código QR',
+    title: 'QR impreso',
     intro:
       'Ponlo junto a la caja. Abre el código, la tarjeta de sellos y los cupones del cliente para esta sucursal.',
     label: 'Código QR de {{branch}}',

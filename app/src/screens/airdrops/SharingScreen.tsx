@@ -68,7 +68,7 @@ function Sharing({ merchantId }: { merchantId: string }): ReactElement {
           )
         }
       </Loaded>
-      {own.items.length > 0 && <Section title={t('airdrops.sharing.own')} />}
+      {own.items.length + requests.items.length > 0 && <Section title={t('airdrops.sharing.own')} />}
     </>
   )
   return (

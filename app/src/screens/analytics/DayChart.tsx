@@ -10,6 +10,7 @@ import { makeStyles, useTheme } from '../../theme'
 const HEIGHT = 84
 const BAR_SHARE = 0.7
 const MOST_LABELLED_BARS = 7
+const UNDER_A_BAR = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.4 }
 
 /** One path for all the bars, so that a year draws as quickly as a week. */
 function Bars({ values }: { values: number[] }): ReactElement {
@@ -56,20 +57,20 @@ export function DayChart({ metric, days }: { metric: Metric; days: DayFigures[] 
       <View style={styles.ends}>
         <Text variant="section">{span.metric}</Text>
         <Text variant="strong" tone="accent">
-          {isSummable ? t('analytics.total', { count: total }) : peakText}
+          {isSummable || peak === 0 ? t('analytics.total', { count: total }) : peakText}
         </Text>
       </View>
       <View accessible role="img" aria-label={spoken} style={styles.plot}>
-        {isSummable && !isLabelled && <Text variant="caption">{peakText}</Text>}
+        {isSummable && !isLabelled && peak > 0 && <Text variant="caption">{peakText}</Text>}
         <Bars values={values} />
         {isLabelled ? (
           <View style={styles.labels}>
             {days.map((day) => (
               <View key={day.day} style={styles.label}>
-                <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+                <Text variant="label" {...UNDER_A_BAR}>
                   {formatNumber(day[metric])}
                 </Text>
-                <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+                <Text variant="caption" {...UNDER_A_BAR}>
                   {formatDate(day.day, 'weekdayShort')}
                 </Text>
               </View>

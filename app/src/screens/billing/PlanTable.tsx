@@ -7,6 +7,9 @@ import { makeStyles } from '../../theme'
 
 const LIMITS = ['maxRarity', 'branches', 'devicesPerBranch', 'analyticsDays', 'includedQuota'] as const
 
+/** Any larger, and a rarity's name is wider than a third of the table. */
+const CELL_SCALE_LIMIT = 1.4
+
 function limitText(limits: PlanLimits, limit: keyof PlanLimits): string {
   if (limit === 'maxRarity') return t(`rarity.${limits.maxRarity}`)
   if (limit === 'analyticsDays') return t('time.days', { count: limits.analyticsDays })
@@ -28,7 +31,7 @@ export function PlanTable({ current }: { current: PlanTier }): ReactElement {
           </View>
         ))}
       </View>
-      {LIMITS.map((limit, index) => {
+      {LIMITS.map((limit) => {
         const name = t(`billing.limit.${limit}`)
         const spoken = PLAN_TIERS.map(
           (tier) => `${t(`billing.tier.${tier}`)}: ${limitText(PLANS[tier], limit)}`,
@@ -39,14 +42,23 @@ export function PlanTable({ current }: { current: PlanTier }): ReactElement {
             accessible
             role="img"
             aria-label={[name, ...spoken].join('. ')}
-            style={index > 0 && styles.ruled}
+            style={styles.limit}
           >
-            <Text variant="caption" center>
-              {name}
-            </Text>
+            <View style={styles.band}>
+              <Text variant="caption" center>
+                {name}
+              </Text>
+            </View>
             <View style={styles.cells}>
               {PLAN_TIERS.map((tier) => (
-                <Text key={tier} variant="strong" tone={toneOf(tier)} center style={styles.cell}>
+                <Text
+                  key={tier}
+                  variant="strong"
+                  tone={toneOf(tier)}
+                  center
+                  maxFontSizeMultiplier={CELL_SCALE_LIMIT}
+                  style={styles.cell}
+                >
                   {limitText(PLANS[tier], limit)}
                 </Text>
               ))}
@@ -58,10 +70,11 @@ export function PlanTable({ current }: { current: PlanTier }): ReactElement {
   )
 }
 
-const useStyles = makeStyles(({ color, space }) => ({
+const useStyles = makeStyles(({ color, radius, space }) => ({
   cells: { flexDirection: 'row', gap: space.xs },
   cell: { flex: 1 },
   tier: { paddingBottom: 6, borderBottomWidth: 3, borderColor: color.outline },
   currentTier: { borderColor: color.accent },
-  ruled: { paddingTop: space.sm, borderTopWidth: 1, borderColor: color.outline },
+  limit: { gap: 6 },
+  band: { padding: 2, borderRadius: radius.inner, backgroundColor: color.tray },
 }))

@@ -1,11 +1,11 @@
 import type { Branch } from '@stamp/core/contract/merchants'
 import { useState, type ReactElement } from 'react'
 import { Button, confirm, Row, Screen, Tray } from '../../components'
-import { t } from '../../i18n'
+import { t, zonePlace } from '../../i18n'
 import { go } from '../../navigation/go'
 import { act, toast } from '../../state'
 import { OwnBranch } from './OwnBranch'
-import { ZoneDialog, zoneName } from './ZoneDialog'
+import { ZoneDialog } from './ZoneDialog'
 
 async function closeBranch({ id, merchantId, name }: Branch): Promise<void> {
   const agreed = await confirm({
@@ -45,7 +45,7 @@ function BranchMenu({ branch }: { branch: Branch }): ReactElement {
         <Row
           icon="clock"
           title={t('merchants.branch.zone')}
-          subtitle={zoneName(branch.timeZone)}
+          subtitle={zonePlace(branch.timeZone)}
           onPress={() => setChoosingZone(true)}
         />
       </Tray>

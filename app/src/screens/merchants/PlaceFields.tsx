@@ -60,6 +60,12 @@ export function PlaceFields(): ReactElement {
         max={LIMITS.name}
         autoCapitalize="words"
       />
+      <PointPicker
+        value={point}
+        onChange={(picked) =>
+          form.setValue('point', formatCoordinates(picked), { shouldDirty: true, shouldValidate: true })
+        }
+      />
       <TextField
         form={form}
         name="point"
@@ -73,12 +79,6 @@ export function PlaceFields(): ReactElement {
         check={pointProblem}
         autoCapitalize="none"
         autoCorrect={false}
-      />
-      <PointPicker
-        value={point}
-        onChange={(picked) =>
-          form.setValue('point', formatCoordinates(picked), { shouldDirty: true, shouldValidate: true })
-        }
       />
     </>
   )

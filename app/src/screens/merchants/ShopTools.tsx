@@ -47,11 +47,7 @@ export function ShopTools({ shop }: { shop: Shop }): ReactElement {
     <>
       <Section title={t('merchants.dashboard.rewards')}>
         <Tray>
-          <Row
-            icon="credit-card"
-            title={t('merchants.dashboard.stampCard')}
-            onPress={() => go.to('CardBuilder')}
-          />
+          <Row icon="credit-card" title={t('minting.items.cards')} onPress={() => go.to('CardBuilder')} />
           <Row
             icon="package"
             title={t('merchants.dashboard.items')}

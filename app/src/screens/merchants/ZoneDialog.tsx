@@ -1,12 +1,8 @@
 import type { Branch } from '@stamp/core/contract/merchants'
 import type { ReactElement } from 'react'
 import { Dialog, Icon, Loaded, Row, Text } from '../../components'
-import { formatDate, t } from '../../i18n'
+import { formatDate, t, zonePlace } from '../../i18n'
 import { act, useRead } from '../../state'
-
-export function zoneName(timeZone: string): string {
-  return timeZone.replaceAll('_', ' ')
-}
 
 export function ZoneDialog({ branch, onClose }: { branch: Branch; onClose: () => void }): ReactElement {
   const ids = { id: branch.merchantId, branchId: branch.id }
@@ -29,7 +25,7 @@ export function ZoneDialog({ branch, onClose }: { branch: Branch; onClose: () =>
                 role="radio"
                 aria-checked={chosen}
                 highlighted={chosen}
-                title={zoneName(timeZone)}
+                title={zonePlace(timeZone)}
                 subtitle={t('merchants.branch.zoneTime', { time: formatDate(wallClock, 'time') })}
                 trailing={
                   <Icon name={chosen ? 'check-circle' : 'circle'} tone={chosen ? 'accent' : 'muted'} />

@@ -66,8 +66,8 @@ function Cards({ shop, adding }: { shop: Merchant; adding: boolean }): ReactElem
 
   const footer = (
     <>
-      <Button icon="maximize" label={t('minting.card.openTill')} onPress={() => go.to('Till')} />
       <Button variant="outline" icon="plus" label={t('minting.card.add')} onPress={() => go.to('NewCard')} />
+      <Button icon="maximize" label={t('merchants.dashboard.openTill')} onPress={() => go.to('Till')} />
     </>
   )
   return (

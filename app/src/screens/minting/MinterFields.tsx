@@ -2,11 +2,11 @@ import type { MintAllowance } from '@stamp/core/contract/minting'
 import { EFFECTS, RARITIES } from '@stamp/core/rules/items'
 import { LIMITS } from '@stamp/core/rules/limits'
 import { canBeOffered, canEdit, MINT_RANGES, needsSupply, typeHas } from '@stamp/core/rules/minting'
-import { PLANS } from '@stamp/core/rules/plans'
 import type { ReactElement } from 'react'
 import { ChoiceField, NumberField, Section, SwitchField, TextField, type AppForm } from '../../components'
 import { t } from '../../i18n'
 import { OddsList } from '../draws/OddsList'
+import { RarityField } from './ArtFields'
 import { DateField } from './DateField'
 import { EXPIRY_KINDS, type Draft, type StoredTemplate } from './draft'
 import { PictureField } from './PictureField'
@@ -21,12 +21,7 @@ interface FieldsProps {
   stored: StoredTemplate | undefined
 }
 
-function rarityOptions(): { value: Draft['rarity']; label: string }[] {
-  return RARITIES.map((value) => ({ value, label: t(`rarity.${value}`) }))
-}
-
 function LookFields({ form, draft, allowance, stored }: FieldsProps): ReactElement {
-  const { maxRarity } = PLANS[allowance.planTier]
   return (
     <>
       <TextField
@@ -37,19 +32,7 @@ function LookFields({ form, draft, allowance, stored }: FieldsProps): ReactEleme
         required
         max={LIMITS.name}
       />
-      {!stored?.termsFixed && (
-        <ChoiceField
-          form={form}
-          name="rarity"
-          label={t('minting.form.rarity')}
-          hint={
-            maxRarity === 'legendary'
-              ? undefined
-              : t('minting.form.rarityHint', { rarity: t(`rarity.${maxRarity}`) })
-          }
-          options={rarityOptions()}
-        />
-      )}
+      {!stored?.termsFixed && <RarityField form={form} draft={draft} planTier={allowance.planTier} />}
       <PictureField
         form={form}
         name="imageUrl"
@@ -77,7 +60,10 @@ function GuaranteeFields({ form, draft }: FieldsProps): ReactElement {
         name="guarantee"
         label={t('minting.form.guarantee')}
         hint={t('minting.form.guaranteeHint')}
-        options={[{ value: 'none', label: t('minting.form.noGuarantee') }, ...rarityOptions().slice(1)]}
+        options={[
+          { value: 'none', label: t('minting.form.noGuarantee') },
+          ...RARITIES.slice(1).map((value) => ({ value, label: t(`rarity.${value}`) })),
+        ]}
       />
       {draft.guarantee !== 'none' && (
         <NumberField

@@ -8,11 +8,11 @@ import { t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { act, failure, toast } from '../../state'
 import { UpgradeBanner } from '../billing/UpgradeBanner'
+import { TypeField } from './ArtFields'
 import { changesOf, draftOf, fieldsOf, newDraft, problemsOf, type Draft, type StoredTemplate } from './draft'
 import { MinterFields } from './MinterFields'
 import { planObstacle } from './plan-obstacle'
 import { DraftArt, Preview } from './Preview'
-import { TypeField } from './TypeField'
 
 interface MinterFormProps {
   merchantId: string

@@ -15,7 +15,7 @@ import { ItemRow } from '../../components/art'
 import { t, joinFacts } from '../../i18n'
 import { go } from '../../navigation/go'
 import { usePagedRead, useRead } from '../../state'
-import { OwnShop } from '../merchants/OwnShop'
+import { OwnShop, type Shop } from '../merchants/OwnShop'
 import { templateLine } from './facts'
 
 const STATUSES = ['current', 'past'] as const
@@ -42,7 +42,7 @@ function QuotaRow({ merchantId }: { merchantId: string }): ReactElement {
   )
 }
 
-function Templates({ merchantId }: { merchantId: string }): ReactElement {
+function Templates({ shop: { id: merchantId, category } }: { shop: Shop }): ReactElement {
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('current')
   const [type, setType] = useState<ItemType>()
   const list = usePagedRead('GET /merchants/:id/templates', { id: merchantId, status, type })
@@ -101,6 +101,7 @@ function Templates({ merchantId }: { merchantId: string }): ReactElement {
         renderItem={(template) => (
           <ItemRow
             item={template}
+            category={category}
             subtitle={joinFacts(
               templateLine(template),
               status === 'current' && template.onOffer && t('minting.fact.onOffer'),
@@ -114,5 +115,5 @@ function Templates({ merchantId }: { merchantId: string }): ReactElement {
 }
 
 export function TemplatesScreen(): ReactElement {
-  return <OwnShop title={t('minting.items.title')}>{({ id }) => <Templates merchantId={id} />}</OwnShop>
+  return <OwnShop title={t('minting.items.title')}>{(shop) => <Templates shop={shop} />}</OwnShop>
 }

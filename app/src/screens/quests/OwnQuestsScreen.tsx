@@ -51,8 +51,8 @@ function OwnQuestCard({ quest }: { quest: OwnQuest }): ReactElement {
           message={obstacle === 'quest-paused' ? t('quests.builder.paused') : refusalText(obstacle)}
         />
       )}
-      <View style={styles.line}>
-        <Text variant="caption" style={styles.grow}>
+      <View style={styles.foot}>
+        <Text variant="caption" style={styles.counts}>
           {t('quests.builder.counts', counts)}
         </Text>
         {!ended && (
@@ -97,4 +97,6 @@ export function OwnQuestsScreen(): ReactElement {
 const useStyles = makeStyles(({ space }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   grow: { flex: 1 },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  counts: { flexGrow: 1, flexShrink: 1 },
 }))

@@ -1,6 +1,6 @@
 import type { Branch } from '@stamp/core/contract/merchants'
 import { QUEST, repeatedStep, STEP_KINDS } from '@stamp/core/rules/quests'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import {
   Card,
@@ -22,16 +22,16 @@ interface StepProps {
   branches: Branch[]
 }
 
-function TargetFields({ form, index, branches }: StepProps): ReactElement {
+function TargetFields({ form, index, branches }: StepProps): ReactNode {
   const { kind, any } = useWatch({ control: form.control, name: `steps.${index}` })
   if (kind === 'checkin') {
+    if (branches.length < 2) return null
     const named = branches.map((branch) => ({ value: branch.id, label: branch.name }))
     return (
       <ChoiceField
         form={form}
         name={`steps.${index}.targets.checkin`}
         label={t('quests.builder.branch')}
-        hint={t('quests.builder.checkinHint')}
         options={[{ value: null, label: t('quests.builder.anyBranch') }, ...named]}
       />
     )
@@ -61,6 +61,7 @@ export function StepFields({ onRemove, ...step }: StepProps & { onRemove?: () =>
   const { form, index } = step
   const styles = useStyles()
   const number = index + 1
+  const kind = useWatch({ control: form.control, name: `steps.${index}.kind` })
   const remove = onRemove && (
     <IconButton plain icon="trash-2" label={t('quests.builder.removeStep', { number })} onPress={onRemove} />
   )
@@ -81,6 +82,7 @@ export function StepFields({ onRemove, ...step }: StepProps & { onRemove?: () =>
           form={form}
           name={`steps.${index}.count`}
           label={t('quests.builder.count')}
+          hint={kind === 'checkin' ? t('quests.builder.checkinHint') : undefined}
           required
           {...QUEST.stepCount}
         />

@@ -1,13 +1,13 @@
 import type { PrintedLink } from '@stamp/core/contract/till'
 import type { ReactElement } from 'react'
 import { Button, confirm, Loaded, Text } from '../../components'
+import { Paper, QR_SIZE } from '../../components/Paper'
 import { QrCode } from '../../components/QrCode'
 import { printPage } from '../../device/print'
 import { shareText } from '../../device/share'
 import { t } from '../../i18n'
 import { act, serverUrl, toast, useRead } from '../../state'
-import { BranchScreen } from './BranchScreen'
-import { Paper, QR_SIZE } from '../../components/Paper'
+import { AtBranch } from './AtBranch'
 import { posterHtml } from './poster'
 
 function Poster({ printed }: { printed: PrintedLink }): ReactElement {
@@ -42,9 +42,6 @@ function Poster({ printed }: { printed: PrintedLink }): ReactElement {
         <Text variant="button" center>
           {t('till.qr.call')}
         </Text>
-        <Text variant="caption" selectable center>
-          {link}
-        </Text>
       </Paper>
       <Button icon="printer" label={t('till.qr.print')} onPress={print} />
       <Button variant="outline" icon="share" label={t('till.qr.share')} onPress={share} />
@@ -60,8 +57,8 @@ function BranchQr({ id, branchId }: { id: string; branchId: string }): ReactElem
 
 export function BranchQrScreen({ branchId }: { branchId: string }): ReactElement {
   return (
-    <BranchScreen title={t('till.qr.title')} branchId={branchId}>
+    <AtBranch title={t('till.qr.title')} branchId={branchId}>
       {(merchantId, chosenId) => <BranchQr id={merchantId} branchId={chosenId} />}
-    </BranchScreen>
+    </AtBranch>
   )
 }

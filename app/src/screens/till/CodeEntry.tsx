@@ -41,7 +41,7 @@ export function TypedEntry({ till }: EntryProps): ReactElement {
   const isBusy = waitingCode(till) !== undefined
   useEffect(() => {
     if (!isBusy) field.current?.focus()
-  }, [isBusy])
+  }, [isBusy, till.step])
 
   async function submit(typed: string): Promise<void> {
     if (typed.trim() === '') return field.current?.focus()
@@ -74,6 +74,8 @@ export function TypedEntry({ till }: EntryProps): ReactElement {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
+          maxFontSizeMultiplier={1.4}
+          style={text !== '' && styles.code}
         />
       </View>
       <Button
@@ -125,7 +127,8 @@ export function PhotoEntry({ till, onUnreadable }: EntryProps & { onUnreadable: 
   )
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ space, type }) => ({
+  code: { fontFamily: type.code.fontFamily, letterSpacing: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wide: { flex: 1 },
 }))

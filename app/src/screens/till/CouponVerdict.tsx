@@ -16,7 +16,9 @@ export function CouponVerdict({ coupon, onConfirm, onClose }: CouponVerdictProps
   return (
     <Verdict
       mark={<Icon name="check-circle" size={32} />}
-      title={t('till.valid', { item: coupon.itemName, handle: coupon.handle })}
+      tone="accent"
+      title={t('till.valid')}
+      subject={t('till.validFor', { item: coupon.itemName, handle: coupon.handle })}
       onClose={onClose}
     >
       {coupon.description !== '' && <Text>{coupon.description}</Text>}

@@ -48,7 +48,7 @@ export function CustomerVerdict(props: CustomerVerdictProps): ReactElement {
     >
       {card && <ProgressBar value={stamps} goal={card.stampsRequired} label={progressText(customer)} />}
       {!chosen && customer.justServed && <Banner icon="clock" message={t('till.justServed')} />}
-      {chosen && <ItemRow item={chosen} subtitle={t(`itemType.${chosen.type}`)} />}
+      {chosen && <ItemRow item={chosen} category={setup.category} subtitle={t(`itemType.${chosen.type}`)} />}
       {item?.type === 'stamp' && customer.doubleStamps && (
         <Banner icon="zap" message={t('till.doubleStamps')} />
       )}
@@ -73,7 +73,12 @@ export function CustomerVerdict(props: CustomerVerdictProps): ReactElement {
       {failure?.code === 'quota-spent' ? (
         <UpgradeBanner reason={t('till.quotaSpent')} canUpgrade={isOwner} />
       ) : (
-        failure && <Banner tone="error" message={failure.message} />
+        failure && (
+          <Banner
+            tone="error"
+            message={failure.code === 'already-held' ? t('till.alreadyHeld') : failure.message}
+          />
+        )
       )}
       {item && (
         <Button

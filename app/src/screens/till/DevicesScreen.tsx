@@ -18,7 +18,7 @@ import {
 import { formatDate, formatDuration, t } from '../../i18n'
 import { act, toast, useNow, useRead, type Outcome } from '../../state'
 import { UpgradeBanner } from '../billing/UpgradeBanner'
-import { BranchScreen } from './BranchScreen'
+import { AtBranch } from './AtBranch'
 
 interface LabelDialogProps {
   title: string
@@ -191,8 +191,8 @@ function BranchDevices({ id, branchId }: { id: string; branchId: string }): Reac
 
 export function DevicesScreen({ branchId }: { branchId: string }): ReactElement {
   return (
-    <BranchScreen title={t('till.devices.title')} branchId={branchId}>
+    <AtBranch title={t('till.devices.title')} branchId={branchId}>
       {(merchantId, chosenId) => <BranchDevices key={chosenId} id={merchantId} branchId={chosenId} />}
-    </BranchScreen>
+    </AtBranch>
   )
 }

@@ -2,11 +2,16 @@ import type { TillEntry } from '@stamp/core/contract/till'
 import type { Category } from '@stamp/core/rules/merchants'
 import { canStillUndo } from '@stamp/core/rules/till'
 import type { ReactElement } from 'react'
-import { Button, confirm, Row } from '../../components'
+import { Button, confirm, IconButton, Row } from '../../components'
 import { ItemArt } from '../../components/art'
-import { formatDate, t } from '../../i18n'
+import { useColumnWidth } from '../../components/room'
+import { useFontScale } from '../../device/text-size'
+import { formatDate, joinFacts, t } from '../../i18n'
 import { act, toast } from '../../state'
 import { entryText } from './texts'
+
+/** In a narrower column, the word "Undo" would crowd out the entry. */
+const ROOM_FOR_WORD = 350
 
 interface EntryRowProps {
   entry: TillEntry
@@ -18,6 +23,7 @@ interface EntryRowProps {
 export function EntryRow({ entry, now, category, onUndone }: EntryRowProps): ReactElement {
   const { id, branchId, undoneAt } = entry
   const title = entryText(entry)
+  const hasRoom = useColumnWidth() / useFontScale() >= ROOM_FOR_WORD
 
   async function undo(): Promise<void> {
     const question = {
@@ -30,29 +36,25 @@ export function EntryRow({ entry, now, category, onUndone }: EntryRowProps): Rea
     onUndone?.()
   }
 
-  const facts = [
-    undoneAt && t('till.undo.done'),
+  const facts = joinFacts(
+    undoneAt ? t('till.undo.done') : entry.kind === 'redemption' && t('till.done.redemption'),
     formatDate(entry.at, 'time'),
     entry.deviceLabel ?? t('till.owner'),
     entry.doubled && t('till.entry.doubled'),
-  ]
+  )
+  const spoken = t('till.undo.spoken', { entry: title })
+  const undoButton = hasRoom ? (
+    <Button small variant="quiet" label={t('till.undo.action')} spokenLabel={spoken} onPress={undo} />
+  ) : (
+    <IconButton icon="rotate-ccw" label={spoken} onPress={undo} />
+  )
   return (
     <Row
       leading={<ItemArt item={entry.item} size={32} category={category} outline={undoneAt !== null} />}
       title={title}
       tone={undoneAt ? 'muted' : undefined}
-      subtitle={facts.filter(Boolean).join(' · ')}
-      action={
-        canStillUndo(entry, now) && (
-          <Button
-            small
-            variant="quiet"
-            label={t('till.undo.action')}
-            spokenLabel={t('till.undo.spoken', { entry: title })}
-            onPress={undo}
-          />
-        )
-      }
+      subtitle={facts}
+      action={canStillUndo(entry, now) && undoButton}
     />
   )
 }

@@ -1,7 +1,7 @@
 import type { ItemSummary } from '@stamp/core/contract/shapes'
 import type { TillSetup } from '@stamp/core/contract/till'
 import type { ReactElement } from 'react'
-import { Dialog, EmptyState, Loaded, Tray, ShowMore } from '../../components'
+import { Dialog, EmptyState, Loaded, ShowMore } from '../../components'
 import { ItemRow } from '../../components/art'
 import { t } from '../../i18n'
 import { usePagedRead } from '../../state'
@@ -21,16 +21,15 @@ export function ItemChooser({ setup, onChoose, onClose }: ItemChooserProps): Rea
           items.length === 0 ? (
             <EmptyState icon="gift" title={t('till.chooser.empty')} message={t('till.chooser.emptyHint')} />
           ) : (
-            <Tray>
-              {items.map((item) => (
-                <ItemRow
-                  key={item.templateId}
-                  item={item}
-                  subtitle={t(`itemType.${item.type}`)}
-                  onPress={() => onChoose(item)}
-                />
-              ))}
-            </Tray>
+            items.map((item) => (
+              <ItemRow
+                key={item.templateId}
+                item={item}
+                category={setup.category}
+                subtitle={t(`itemType.${item.type}`)}
+                onPress={() => onChoose(item)}
+              />
+            ))
           )
         }
       </Loaded>

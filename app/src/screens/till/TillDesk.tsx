@@ -13,8 +13,6 @@ import {
   Tray,
   ShowMore,
 } from '../../components'
-import { ItemArt } from '../../components/art'
-import { PopIn } from '../../components/motion'
 import { useAwakeScreen } from '../../device/screen'
 import { t } from '../../i18n'
 import { go } from '../../navigation/go'
@@ -22,8 +20,9 @@ import { useIsVisible, useNow, usePagedRead } from '../../state'
 import { PhotoEntry, ScanEntry, TypedEntry } from './CodeEntry'
 import { CouponVerdict } from './CouponVerdict'
 import { CustomerVerdict } from './CustomerVerdict'
+import { DoneVerdict } from './DoneVerdict'
 import { EntryRow } from './EntryRow'
-import { adviceOn, entryText, progressText } from './texts'
+import { adviceOn } from './texts'
 import { useTill, type Till } from './useTill'
 import { Verdict } from './Verdict'
 
@@ -33,7 +32,8 @@ function Today({ setup, till }: { setup: TillSetup; till: Till }): ReactElement 
   const { branchId, category, deviceLabel } = setup
   const log = usePagedRead('GET /till/log', { branchId, limit: LOG_PAGE })
   const now = useNow()
-  const clearDone = till.step.is === 'done' ? () => till.show({ is: 'ready' }) : undefined
+  const isIdle = till.step.is === 'done' || till.step.is === 'ready'
+  const startAfresh = isIdle ? () => till.show({ is: 'ready' }) : undefined
   return (
     <Section
       title={t('time.today')}
@@ -55,7 +55,7 @@ function Today({ setup, till }: { setup: TillSetup; till: Till }): ReactElement 
           ) : (
             <Tray>
               {items.map((entry) => (
-                <EntryRow key={entry.id} entry={entry} now={now} category={category} onUndone={clearDone} />
+                <EntryRow key={entry.id} entry={entry} now={now} category={category} onUndone={startAfresh} />
               ))}
             </Tray>
           )
@@ -95,8 +95,8 @@ export function TillDesk({ setup }: { setup: TillSetup }): ReactElement {
       case 'refused':
         return (
           <Verdict
-            refused
-            mark={<Icon name="x-octagon" size={32} tone="error" />}
+            tone="error"
+            mark={<Icon name={step.retry ? 'wifi-off' : 'x-octagon'} size={32} tone="error" />}
             title={step.failure.message}
             detail={adviceOn(step.failure)}
             onClose={close}
@@ -123,28 +123,8 @@ export function TillDesk({ setup }: { setup: TillSetup }): ReactElement {
             setChoosing={setChoosing}
           />
         )
-      case 'done': {
-        const { entry, progress, giveMore } = step
-        const mark = (
-          <PopIn from={2}>
-            <ItemArt item={entry.item} size={40} category={setup.category} />
-          </PopIn>
-        )
-        const detail =
-          progress && entry.item.type === 'stamp' ? progressText(progress) : t('till.readyForNext')
-        return (
-          <Verdict
-            mark={mark}
-            title={t(`till.done.${entry.kind}`, { entry: entryText(entry) })}
-            detail={detail}
-            onClose={close}
-          >
-            {giveMore && (
-              <Button small variant="quiet" icon="plus" label={t('till.giveMore')} onPress={giveMore} />
-            )}
-          </Verdict>
-        )
-      }
+      case 'done':
+        return <DoneVerdict done={step} category={setup.category} onClose={close} />
     }
   }
 

@@ -3,9 +3,9 @@ import { addDays, type LocalDate } from '@stamp/core/rules/dates'
 import { useState, type ReactElement } from 'react'
 import { Card, EmptyState, Icon, IconButton, List, Row, Text, Tray } from '../../components'
 import { formatDate, t } from '../../i18n'
-import { useNow, usePagedRead } from '../../state'
+import { useNow, usePagedRead, useRead } from '../../state'
 import { makeStyles } from '../../theme'
-import { BranchScreen } from './BranchScreen'
+import { AtBranch } from './AtBranch'
 import { EntryRow } from './EntryRow'
 
 function totalsText({ stamps, redemptions, otherItems }: DeviceTotals): string {
@@ -25,6 +25,7 @@ function BranchLog({ id, branchId }: { id: string; branchId: string }): ReactEle
     { id, branchId, ...filter },
     { keepPrevious: true },
   )
+  const category = useRead('GET /till', { branchId }).data?.category
   const day = filter.day ?? log.data?.day
   const isToday = day === log.data?.today
 
@@ -76,7 +77,7 @@ function BranchLog({ id, branchId }: { id: string; branchId: string }): ReactEle
       read={log}
       items={log.items}
       keyOf={(entry) => entry.id}
-      renderItem={(entry) => <EntryRow entry={entry} now={now} />}
+      renderItem={(entry) => <EntryRow entry={entry} now={now} category={category} />}
       header={header}
       empty={<EmptyState icon="list" title={t('till.log.empty')} message={t('till.log.emptyHint')} />}
     />
@@ -85,9 +86,9 @@ function BranchLog({ id, branchId }: { id: string; branchId: string }): ReactEle
 
 export function TillLogScreen({ branchId }: { branchId?: string }): ReactElement {
   return (
-    <BranchScreen title={t('till.log.title')} branchId={branchId} scroll={false}>
+    <AtBranch title={t('till.log.title')} branchId={branchId} scroll={false}>
       {(merchantId, chosenId) => <BranchLog key={chosenId} id={merchantId} branchId={chosenId} />}
-    </BranchScreen>
+    </AtBranch>
   )
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { Loaded } from '../../components'
 import { t } from '../../i18n'
 import { useRead } from '../../state'
-import { BranchScreen } from './BranchScreen'
+import { AtBranch } from './AtBranch'
 import { TillDesk } from './TillDesk'
 
 function OwnersTill({ branchId }: { branchId: string }): ReactElement {
@@ -11,8 +11,8 @@ function OwnersTill({ branchId }: { branchId: string }): ReactElement {
 
 export function TillScreen({ branchId }: { branchId?: string }): ReactElement {
   return (
-    <BranchScreen tight title={t('till.title')} branchId={branchId}>
+    <AtBranch tight title={t('till.title')} branchId={branchId}>
       {(_, chosenId) => <OwnersTill key={chosenId} branchId={chosenId} />}
-    </BranchScreen>
+    </AtBranch>
   )
 }

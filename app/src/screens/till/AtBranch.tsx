@@ -7,7 +7,7 @@ import { accountFile, useMe, useRead } from '../../state'
 
 const lastBranch = accountFile<string>('till-branch', 'string')
 
-interface BranchScreenProps {
+interface AtBranchProps {
   title: string
   /** Without one it opens at the branch that was last chosen on this phone. */
   branchId?: string
@@ -18,7 +18,7 @@ interface BranchScreenProps {
 }
 
 /** An owner's screen about one branch, with a way to switch to another. */
-export function BranchScreen({ title, branchId, scroll, tight, children }: BranchScreenProps): ReactElement {
+export function AtBranch({ title, branchId, scroll, tight, children }: AtBranchProps): ReactElement {
   const { id: userId, merchantId } = useMe()
   const tills = useRead('GET /merchants/:id/tills', merchantId ? { id: merchantId } : null)
   const [chosenId, setChosenId] = useState(branchId)
