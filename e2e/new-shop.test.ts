@@ -63,7 +63,7 @@ test('a new shop goes from an empty account to a redeemed card in its analytics'
   await tap(player, /^2 stamps/)
   await tap(till, 'More: Quantity')
   await tap(till, 'Give 2 stamps')
-  await see(till, /^Gave 2 stamps/)
+  await see(till, /^Gave\s2 stamps/)
   await tap(player, /^Redeem$/)
   await see(player, 'Show coupon')
   await tap(player, 'Show coupon')

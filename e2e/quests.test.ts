@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { startQuest } from '../server/test/support/quests'
 import { visit } from '../server/test/support/shops'
+import { addBranch } from '../server/test/support/till'
 import { expectAccessible, fill, see, shot, tap, useApp } from './support'
 
 const { world, open } = useApp()
@@ -60,6 +61,7 @@ test('a player abandons a quest after a question', async () => {
 
 test('a merchant builds a quest with steps of all three kinds, and ends it', async () => {
   const shop = await world.shop()
+  await addBranch(shop)
   const coupon = await shop.mint('coupon', { name: 'Free flat white' })
   const page = await open(shop.owner, { path: 'shop/quests', theme: 'light' })
   await tap(page, 'New quest')
