@@ -1,9 +1,7 @@
 const MOST_REMEMBERED = 5000
 
-/** Keeps a pure function's answers, for calendar sums that every check-in repeats. Do not change an answer. */
-export function remembered<Key extends string | number, Answer>(
-  work: (key: Key) => Answer,
-): (key: Key) => Answer {
+/** Keeps a pure function's answers, up to a limit. They are shared, so never change one. */
+export function remembered<Key, Answer>(work: (key: Key) => Answer): (key: Key) => Answer {
   const answers = new Map<Key, Answer>()
   return (key) => {
     let answer = answers.get(key)

@@ -10,15 +10,17 @@ export interface IdempotencyKey {
   callerId: string
   key: string
   requestHash: string
+  /** The answer as it is sent. */
+  textOf: (answer: unknown) => string
 }
 
 export function rememberAnswer(
-  { callerId, key, requestHash }: IdempotencyKey,
+  { callerId, key, requestHash, textOf }: IdempotencyKey,
   answer: unknown,
   now: Date,
 ): Sql {
   return sql`INSERT INTO idempotency_keys (caller_id, key, request_hash, answer, at)
-    VALUES (${callerId}, ${key}, ${requestHash}, ${JSON.stringify(answer)}, ${now})`
+    VALUES (${callerId}, ${key}, ${requestHash}, ${textOf(answer)}, ${now})`
 }
 
 export async function firstAnswer(

@@ -15,8 +15,7 @@ const HEADERS: OutgoingHttpHeaders = {
 }
 
 /** The app sets its own clock by the Date header. */
-export function sendJson(response: ServerResponse, status: number, body: unknown, now: Date): void {
-  const text = JSON.stringify(body)
+export function sendJson(response: ServerResponse, status: number, text: string, now: Date): void {
   response
     .writeHead(status, { ...HEADERS, Date: now.toUTCString(), 'Content-Length': Buffer.byteLength(text) })
     .end(text)
@@ -25,5 +24,5 @@ export function sendJson(response: ServerResponse, status: number, body: unknown
 export function sendRefusal(response: ServerResponse, { status, body, details }: Refusal, now: Date): void {
   if (status === 429 && typeof details.seconds === 'number')
     response.setHeader('Retry-After', details.seconds)
-  sendJson(response, status, body, now)
+  sendJson(response, status, JSON.stringify(body), now)
 }

@@ -1,10 +1,11 @@
 import { hash } from 'node:crypto'
 import type { RouteKey } from '@stamp/core/contract/index'
 import type { Route } from '@stamp/core/contract/route'
+import { remembered } from '@stamp/core/rules/remembered'
 import type { Request, RequestHandler, Response } from 'express'
 import { z } from 'zod'
-import type { IdempotencyKey } from '../command/idempotency'
 import { runCommand, type CommandOptions, type Work } from '../command/run'
+import { hashOf } from '../ids'
 import { originOf } from '../realtime/sockets'
 import { refuse, type Refusal } from '../refusal'
 import { sendJson, sendRefusal } from './answers'
@@ -41,13 +42,10 @@ function idOf(caller: UserCaller | DeviceCaller): string {
   return caller.kind === 'user' ? caller.userId : caller.deviceId
 }
 
-function idempotencyKey(request: Request, callerId: string, content: string): IdempotencyKey | undefined {
+function keyOf(request: Request): string | undefined {
   const key = request.get('Idempotency-Key')
-  if (key === undefined) return undefined
-  if (!KEY_PATTERN.test(key)) {
-    refuse('invalid-input', { field: 'Idempotency-Key', reason: 'use 1 to 128 visible ASCII characters' })
-  }
-  return { callerId, key, requestHash: hash('sha256', content, 'base64url') }
+  if (key === undefined || KEY_PATTERN.test(key)) return key
+  refuse('invalid-input', { field: 'Idempotency-Key', reason: 'use 1 to 128 visible ASCII characters' })
 }
 
 /** Applies one route's contract around its handler: who may call, what comes in and what goes out. */
@@ -64,7 +62,7 @@ export function dispatch(
 
   let compiled: Route | undefined
 
-  async function outputFor(request: Request, response: Response, now: Date): Promise<unknown> {
+  async function answerText(request: Request, response: Response, now: Date): Promise<string> {
     // On first use, so that the server starts quickly.
     const schemas = (compiled ??= {
       ...route,
@@ -75,6 +73,8 @@ export function dispatch(
     const identity = route.access === 'anyone' ? null : await authenticate(token)
     if (identity) admit(identity, route.access, request.params.id)
     const callerId = identity ? idOf(identity) : undefined
+    // A command stores its answer before it is sent.
+    const textOf = remembered((output: unknown) => JSON.stringify(schemas.output.parse(output)))
 
     const answer = async (): Promise<unknown> => {
       const input = await readInput(schemas, request, response)
@@ -85,23 +85,25 @@ export function dispatch(
           : identity
       const command = (work: Work<unknown>, options?: CommandOptions): Promise<unknown> => {
         const content = routeKey + JSON.stringify(input) + (route.takesPicture ? hash('sha256', picture) : '')
-        const idempotency = callerId && !route.secret ? idempotencyKey(request, callerId, content) : undefined
+        const key = callerId && !route.secret ? keyOf(request) : undefined
+        const idempotency =
+          callerId && key ? { callerId, key, requestHash: hashOf(content), textOf } : undefined
         const origin = identity ? originOf(identity, request.get('Socket-Id')) : undefined
         return runCommand(services, work, { callerId, idempotency, origin, shares: options?.shares })
       }
       return handler({ input, caller, now, db, command, picture, services })
     }
 
-    if (!limiter) return schemas.output.parse(await answer())
+    if (!limiter) return textOf(await answer())
     const who = (rateLimit?.by === 'caller' ? callerId : undefined) ?? (request.ip ?? '').slice(0, 64)
-    return schemas.output.parse(await limiter(who, answer))
+    return textOf(await limiter(who, answer))
   }
 
   return async (request, response) => {
     const [start, now] = [performance.now(), ports.clock()]
     let refusal: Refusal | undefined
     try {
-      sendJson(response, 200, await outputFor(request, response, now), now)
+      sendJson(response, 200, await answerText(request, response, now), now)
     } catch (error) {
       refusal = toRefusal(error, log)
       sendRefusal(response, refusal, now)

@@ -1,6 +1,6 @@
 import type { CheckInResult, Pin } from '@stamp/core/contract/check-in'
 import type { ParsedInputOf } from '@stamp/core/contract/index'
-import { decideCheckIn, type AcceptedCheckIn } from '@stamp/core/rules/check-in'
+import { decideCheckIn, type AcceptedCheckIn, type Place } from '@stamp/core/rules/check-in'
 import { standingAt } from '@stamp/core/rules/standing'
 import { wallClock } from '@stamp/core/rules/zones'
 import type { Command } from '../../command/command'
@@ -11,12 +11,14 @@ import { payReward } from '../../economy/issue'
 import { platformTemplate } from '../../economy/platform'
 import type { Handler } from '../../http/feature'
 import { Refusal } from '../../refusal'
-import { readPin } from './pins'
+import { openBranch } from './pins'
+
+type Branch = Place & Pick<Pin, 'merchantId' | 'merchantName'>
 
 async function record(
   tx: Command,
   player: Player,
-  branch: Pin,
+  branch: Branch,
   accepted: AcceptedCheckIn,
 ): Promise<CheckInResult> {
   const { changes, toIssue, ...told } = accepted
@@ -69,7 +71,11 @@ async function checkIn(
   userId: string,
   input: ParsedInputOf<'POST /check-ins'>,
 ): Promise<CheckInResult | Refusal> {
-  const [player, branch] = await Promise.all([tx.lockPlayer(userId), readPin(tx, input.branchId, userId)])
+  const [player, branch] = await Promise.all([
+    tx.lockPlayer(userId),
+    tx.row<Branch>(sql`SELECT b.id, b.lat, b.lng, b.time_zone, b.merchant_id, m.name AS merchant_name
+      FROM ${openBranch(input.branchId, userId)}`),
+  ])
   if (!branch) {
     tx.leaveAlone(player)
     return new Refusal('branch-not-found')

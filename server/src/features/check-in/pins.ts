@@ -2,7 +2,6 @@ import type { Pin } from '@stamp/core/contract/check-in'
 import { id } from '@stamp/core/contract/fields'
 import { EARTH_RADIUS_M, NEARBY_RADIUS_M, type Point } from '@stamp/core/rules/distance'
 import { z } from 'zod'
-import type { Reader } from '../../db/database'
 import { readCursor, toPage } from '../../db/paging'
 import { NO_SQL, sql, type Sql } from '../../db/sql'
 import { merchantVisibleTo } from '../../db/visibility'
@@ -22,9 +21,9 @@ const cityCursor = z.tuple([z.string().regex(/^[^\0]*$/), id])
 
 type NearPin = Pin & { distanceM: number }
 
-export async function readPin(db: Reader, branchId: string, viewerId: string): Promise<Pin | undefined> {
-  return db.row(sql`SELECT ${PIN_COLUMNS} FROM branches b JOIN merchants m ON m.id = b.merchant_id
-    WHERE b.id = ${branchId} AND b.closed_at IS NULL AND ${merchantVisibleTo(viewerId)}`)
+export function openBranch(branchId: string, viewerId: string): Sql {
+  return sql`branches b JOIN merchants m ON m.id = b.merchant_id
+    WHERE b.id = ${branchId} AND b.closed_at IS NULL AND ${merchantVisibleTo(viewerId)}`
 }
 
 /** The box round a circle, and the same box a turn away for the part beyond the antimeridian. */
@@ -76,4 +75,5 @@ export const pinsByCity: Handler<'GET /branches'> = async ({ db, caller, input }
 }
 
 export const onePin: Handler<'GET /branches/:id/pin'> = async ({ db, caller, input }) =>
-  (await readPin(db, input.id, caller.userId)) ?? refuse('branch-not-found')
+  (await db.row<Pin>(sql`SELECT ${PIN_COLUMNS} FROM ${openBranch(input.id, caller.userId)}`)) ??
+  refuse('branch-not-found')

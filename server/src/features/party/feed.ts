@@ -1,6 +1,7 @@
 import { id } from '@stamp/core/contract/fields'
 import { feedEvent, type FeedEvent, type FeedHappening, type ReactionInput } from '@stamp/core/contract/party'
 import type { Activity } from '@stamp/core/rules/activity'
+import { z } from 'zod'
 import type { Command } from '../../command/command'
 import type { Player } from '../../command/player'
 import { readCursor, toPage } from '../../db/paging'
@@ -11,6 +12,8 @@ import { newId } from '../../ids'
 import { userRoom } from '../../realtime/rooms'
 import { refuse } from '../../refusal'
 import { partyIdOf, partyRoom } from './members'
+
+const shownEvent = z.compile(feedEvent)
 
 type Story = FeedHappening & { toUserId?: string }
 
@@ -65,7 +68,7 @@ export async function postToFeed(tx: Command, player: Player, activities: Activi
     tx.write(insertRow('feed_events', { ...row, toUserId, payload: json(payload) }))
     // A gift's receiver is already locked, so this reads nothing.
     const toHandle = toUserId ? (await tx.lockPlayer(toUserId)).handle : null
-    const event = feedEvent.parse({ ...row, payload, handle, toHandle, reactions: [] })
+    const event = shownEvent.parse({ ...row, payload, handle, toHandle, reactions: [] })
     tx.afterCommit(({ io }) => io.to(partyRoom(partyId)).except(shutOut).emit('feed:new', event))
   }
 }
