@@ -264,7 +264,7 @@ test('twelve days, with one frozen and one missed, pay and show what the rules s
   expect(await player.call('GET /me')).toMatchObject({ xp: 245, silver: 20, streakDays: 2 })
 
   await tap(page, 'Your streak: 2 days')
-  await see(page, /^Today counts. Tomorrow opens in (12 h|11 h 59 min), Lisbon time$/)
+  await see(page, /^Today counts. Tomorrow opens in (12\sh|11\sh 59\smin), Lisbon time$/)
   await tap(page, 'Mar 13: Covered by a freeze')
   await tap(page, 'Mar 17: Checked in')
   await see(page, /^Quay Street · 12:00\sPM, Lisbon time$/)

@@ -51,7 +51,7 @@ export const shared = {
     seconds: '{{count}} s',
     minutes: '{{count}} min',
     hours: '{{count}} h',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
+    hoursMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
   },

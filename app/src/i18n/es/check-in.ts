@@ -98,7 +98,7 @@ export const checkIn: Translation<typeof english> = {
     spoken: '{{date}}: {{state}}',
   },
   moment: {
-    streak: 'Racha de {{count}} días',
+    streak: 'Racha de {{count}}\u00a0días',
     first: 'Racha iniciada',
     again: 'Uno más hoy',
     at: 'Check-in en {{name}}',

@@ -55,7 +55,7 @@ export const shared: Translation<typeof english> = {
     seconds: '{{count}} s',
     minutes: '{{count}} min',
     hours: '{{count}} h',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
+    hoursMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
     days_one: '{{count}} día',
     days_other: '{{count}} días',
   },

@@ -32,7 +32,7 @@ export function InboxScreen(): ReactElement {
         read={inbox}
         items={inbox.items}
         keyOf={(notice) => notice.id}
-        header={<OpenAirdrops />}
+        header={inbox.data && <OpenAirdrops />}
         empty={<EmptyState icon="bell" title={t('inbox.empty')} message={t('inbox.emptyHint')} />}
         renderItem={(notice) => (
           <Row

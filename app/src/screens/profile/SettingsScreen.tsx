@@ -1,6 +1,6 @@
 import { LANGUAGES, THEMES, type Language, type ThemeName } from '@stamp/core/rules/account'
 import type { ReactElement } from 'react'
-import { Button, Row, Screen, Section, Segmented, SwitchRow, Tray } from '../../components'
+import { Button, Row, Screen, Section, Segmented, SwitchRow, Tray, Text } from '../../components'
 import { t } from '../../i18n'
 import { go } from '../../navigation/go'
 import { act, setPreferences, signOut, useMe, usePreferences } from '../../state'
@@ -52,7 +52,16 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section title={t('profile.account')}>
         <Tray>
-          <Row icon="at-sign" title={me.handle} subtitle={me.email} onPress={() => go.to('Handle')} />
+          <Row
+            icon="at-sign"
+            title={me.handle}
+            subtitle={
+              <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+                {me.email}
+              </Text>
+            }
+            onPress={() => go.to('Handle')}
+          />
           <SwitchRow
             icon="home"
             title={t('profile.merchantMode')}

@@ -72,6 +72,9 @@ export function CounterScreen({
           message={place.error?.message}
           action={{ label: t('till.counter.showCode'), onPress: () => go.replace('ProfileCode') }}
         />
+      ) : !place.data && place.error?.code === 'offline' ? (
+        // The code is kept on the phone for a shop with no signal.
+        <ProfileCodeCard />
       ) : (
         <Loaded read={place}>{(found) => <AtCounter place={found} />}</Loaded>
       )}

@@ -133,9 +133,11 @@ export function Calendar({ standing: { today, week } }: { standing: Standing }):
         }
       </Loaded>
       <View aria-live="polite" style={styles.detail}>
-        <Text variant={chosen ? 'strong' : 'caption'} center={!chosen}>
-          {chosen ? describe(chosen, stateOn(chosen)) : t('checkIn.streak.tapDay')}
-        </Text>
+        {month.data && (
+          <Text variant={chosen ? 'strong' : 'caption'} center={!chosen}>
+            {chosen ? describe(chosen, stateOn(chosen)) : t('checkIn.streak.tapDay')}
+          </Text>
+        )}
         {chosen && entryOn(chosen)?.checkIns.map((visit) => <VisitRow key={visit.id} visit={visit} />)}
       </View>
     </Card>
