@@ -102,12 +102,13 @@ export class Command implements Writer {
   async settle(): Promise<ProgressNote[]> {
     const reports = [...this.unheard]
     this.unheard.clear()
+    const hearing = this.listeners.filter((listener) => listener.onActivity)
     const notes = await Promise.all(
       reports.flatMap(([player, activities]) =>
-        this.listeners.map(async (listener) => (await listener.onActivity?.(this, player, activities)) ?? []),
+        hearing.map(async (listener) => listener.onActivity?.(this, player, activities)),
       ),
     )
-    return notes.flat()
+    return notes.flatMap((made) => made ?? [])
   }
 
   /** Lets each feature let go of what it holds for this account: last first, as each builds on earlier ones. */

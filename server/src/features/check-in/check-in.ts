@@ -21,12 +21,11 @@ async function record(
   branch: Branch,
   accepted: AcceptedCheckIn,
 ): Promise<CheckInResult> {
-  const { changes, toIssue, ...told } = accepted
-  const { day, firstOfDay, covered } = told
-  const { xp, streakDays } = told.payout
+  const { day, firstOfDay, payout, toIssue, freezeArmed, usedExtraCheckIn, covered, lost } = accepted
+  const { xp, streakDays } = payout
   const { id: branchId, merchantId, merchantName } = branch
 
-  Object.assign(player, changes)
+  Object.assign(player, accepted.changes)
   tx.write(sql`
     INSERT INTO check_ins (id, user_id, branch_id, merchant_id, day, at, xp_awarded, streak_days, covered)
     VALUES (${tx.id}, ${player.id}, ${branchId}, ${merchantId}, ${day}, ${tx.now}, ${xp}, ${streakDays},
@@ -50,14 +49,20 @@ async function record(
   const progress = await tx.settle()
   const { now: at, week, checkInsLeft, tomorrow } = standingAt(player, tx.now)
   return {
-    ...told,
     id: tx.id,
     userId: player.id,
     branchId,
     at,
+    day,
     xpAwarded: xp,
     streakDays,
+    firstOfDay,
+    payout,
     reward,
+    freezeArmed,
+    usedExtraCheckIn,
+    covered,
+    lost,
     xp: player.xp,
     week,
     checkInsLeft,
