@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core'
 import { beforeAll, expect, test } from 'vitest'
 import { checkInAt } from '../server/test/support/check-ins'
 import { LISBON, metresNorthOf, type Shop } from '../server/test/support/world'
-import { atRest, expectAccessible, leaveWaiting, see, seeNo, shot, tap, text, useApp } from './support'
+import { atRest, expectAccessible, leaveWaiting, loseSignal, see, seeNo, shot, tap, text, useApp } from './support'
 import { inspect, TAKES_PICTURES } from './support/tour'
 
 const { world, open } = useApp()
@@ -109,9 +109,7 @@ test('offline, the saved pins show with a badge and a check-in asks to connect',
   const player = await world.player()
   const page = await open(player, away(50))
   await see(page, '1 of 1 check-in left today')
-  await page.route(/\/(me|config|streak|branches|check-ins|merchants|inventory|inbox)\b/, (route) =>
-    route.abort(),
-  )
+  await loseSignal(page)
   await page.goto(`/app/map?branchId=${bookshop.branchId}`)
 
   await see(page, 'Offline')

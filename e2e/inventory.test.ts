@@ -3,19 +3,12 @@ import type { Page } from 'playwright-core'
 import { expect, test } from 'vitest'
 import { checkInAt, grantAtTill, shopWithCard, stacksOf } from '../server/test/support/holdings'
 import { partyOf } from '../server/test/support/players'
-import { expectAccessible, see, seeNo, shot, tap, useApp } from './support'
+import { expectAccessible, loseSignal, see, seeNo, shot, tap, useApp } from './support'
 
 const { world, open } = useApp()
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
 const search = (page: Page, words: string) => page.getByRole('searchbox').fill(words)
 const stored = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }))
-
-/** The page itself still loads, as an installed app does. */
-function loseSignal(page: Page) {
-  return page.route('**/*', (route) =>
-    route.request().resourceType() === 'fetch' ? route.abort() : route.fallback(),
-  )
-}
 
 test('acceptance 4: the tenth stamp lands live, Redeem enables, and ten stamps become the reward', async () => {
   const [shop, player] = await Promise.all([shopWithCard(world), world.player()])

@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib'
 import type { Page } from 'playwright-core'
 import { expect, test } from 'vitest'
 import { signIn } from '../server/src/stand-in/client'
-import { atRest, expectAccessible, fill, leaveWaiting, see, shot, tap, toast, type, useApp } from './support'
+import { atRest, expectAccessible, fill, leaveWaiting, loseSignal, see, shot, tap, toast, type, useApp } from './support'
 
 const { world, open } = useApp()
 
@@ -130,9 +130,7 @@ test('with the server out of reach the app opens from its cache, refuses actions
   const page = await open(person, { path: 'settings' })
   await see(page, 'Market sales')
   await expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).toContain('sable')
-  await page.route('**/*', (route) =>
-    route.request().resourceType() === 'fetch' ? route.abort() : route.continue(),
-  )
+  await loseSignal(page)
   await page.reload()
   await see(page, person.email)
   await tap(page, 'Merchant mode', 'switch')

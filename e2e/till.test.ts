@@ -221,12 +221,10 @@ test('the printed page leads a customer, after signing in, to their code and cou
   const owner = await open(shop.owner, { path: `shop/branches/${shop.branchId}/qr` })
   await tap(owner, 'Print')
   await shot(owner, 'branch-qr')
-  const sheet = owner.frameLocator('#page-to-print')
+  const sheet = await owner.context().newPage()
+  await sheet.setContent((await owner.locator('#page-to-print').getAttribute('srcdoc')) ?? '')
   expect(await sheet.locator('h1').textContent()).toBe('Bean <b>&</b> Leaf')
-  const printed = await sheet.locator('svg').evaluate((svg) => svg.outerHTML)
-  const link = await readQrInPhoto(
-    await openPhoto(await sharp(Buffer.from(printed)).resize(800).png().toBuffer()),
-  )
+  const link = await readQrInPhoto(await openPhoto(await sheet.screenshot()))
 
   const phone = await open(null, { path: link?.split('/app/')[1] })
   await phone.getByRole('textbox').fill(player.email)

@@ -85,4 +85,4 @@ test('every screen opens from its link and draws the server’s data, with no wa
     }
   }
   expect(opened.sort()).toEqual(SCREENS.map(({ name }) => name).sort())
-}, 300_000)
+})

@@ -72,6 +72,13 @@ export function leaveWaiting(route: Route): Promise<void> {
   return request.frame().evaluate((url) => window.watcher.stopAwaiting(url), request.url())
 }
 
+/** No request gets through, but the page itself still loads, as an installed app does. */
+export function loseSignal(page: Page) {
+  return page.route('**/*', (route) =>
+    route.request().resourceType() === 'fetch' ? route.abort() : route.fallback(),
+  )
+}
+
 /** The toasts since the last tap, also those that have gone. */
 export function toast(page: Page, wanted: string | RegExp): Locator {
   return page.locator('#toasts').getByText(wanted, { exact: true })

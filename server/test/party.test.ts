@@ -182,7 +182,7 @@ describe('the socket', () => {
     await block(world, ana, blocked.id)
     await suspend(world, suspended)
     await leaver.call('POST /party/leave')
-    await expect.poll(() => leavers.served?.rooms.has(`party:${party.id}`), { timeout: 20_000 }).toBe(false)
+    await expect.poll(() => leavers.served?.rooms.has(`party:${party.id}`)).toBe(false)
     // As if the order to leave the room had yet to reach the leaver's server.
     await leavers.served?.join(`party:${party.id}`)
 

@@ -56,9 +56,11 @@ test('a restart keeps everything, a second copy is refused, and the log holds no
     .map((line) => JSON.parse(line))
   expect(log).toContainEqual(expect.objectContaining({ route: 'POST /check-ins', status: 200 }))
   const code = /: (\d{6}) /.exec(first.printed.stderr)[1]
-  for (const secret of [owner.token, code, 'owner@example.com', String(LISBON.lat)]) {
+  for (const secret of [owner.token, 'owner@example.com', String(LISBON.lat)]) {
     expect(first.printed.stdout).not.toContain(secret)
   }
+  // Six digits can be part of a timestamp by chance.
+  expect(first.printed.stdout).not.toMatch(new RegExp(`\\b${code}\\b`))
 
   const again = await startProcess(env)
   expect(await new Api(again.url, owner.token).call('GET /me')).toMatchObject({ xp: 10, merchantId: id })

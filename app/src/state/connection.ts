@@ -11,16 +11,19 @@ export async function probeServer(): Promise<void> {
   await request(store, { route: 'GET /config', input: {} })
 }
 
-/** Probes with backoff until the returned function is called. */
+let backoff = { delayMs: PROBE_DELAY_MS.first, since: 0 }
+
+/** Probes until the returned function is called. The backoff outlasts a connection that is lost again at once. */
 function keepProbing(): () => void {
   let timer: ReturnType<typeof setTimeout>
   const wait = (delayMs: number): void => {
     timer = setTimeout(() => {
+      backoff = { delayMs: Math.min(delayMs * 2, PROBE_DELAY_MS.longest), since: Date.now() }
       void probeServer()
-      wait(Math.min(delayMs * 2, PROBE_DELAY_MS.longest))
+      wait(backoff.delayMs)
     }, delayMs)
   }
-  wait(PROBE_DELAY_MS.first)
+  wait(Date.now() - backoff.since < PROBE_DELAY_MS.longest ? backoff.delayMs : PROBE_DELAY_MS.first)
   return () => clearTimeout(timer)
 }
 

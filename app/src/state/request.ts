@@ -7,6 +7,7 @@ import { clockRead, serverReached, sessionRefused, type Status } from './status'
 
 const TIMEOUT_MS = 15_000
 const UPLOAD_TIMEOUT_MS = 60_000
+const SAME_ROUND_MS = 500
 
 export interface Call<Key extends RouteKey = RouteKey> {
   route: Key
@@ -81,15 +82,28 @@ async function exchange(
   }
 }
 
+let wentOfflineAt = 0
+
+/**
+ * Coming back online reads everything again. Answers from the round that lost a request must not count as
+ * that, or one route that keeps failing would have them all repeated without a pause.
+ */
+function noteReach(store: StoreAccess, reached: boolean, sentAt: number): void {
+  if (!reached && statusIn(store).online) wentOfflineAt = Date.now()
+  const isSameRound = sentAt < wentOfflineAt + SAME_ROUND_MS && wentOfflineAt <= Date.now()
+  if (!reached || !isSameRound) store.dispatch(serverReached(reached))
+}
+
 /** The one place where the app talks to the server over HTTP. */
 export async function request(store: StoreAccess, call: Call): Promise<Outcome<unknown>> {
   const token = statusIn(store).session?.token
+  const sentAt = Date.now()
   const { outcome, date } = await exchange(call, statusIn(store))
   // A reply that outlives its session must not reach whoever is signed in now.
   if (statusIn(store).session?.token !== token) return failure('signed-out')
 
   const code = outcome.ok ? null : outcome.code
-  if (code !== 'timeout') store.dispatch(serverReached(code !== 'offline'))
+  if (code !== 'timeout') noteReach(store, code !== 'offline', sentAt)
   if (date) store.dispatch(clockRead(Date.parse(date) + 500 - Date.now()))
   if (token && (code === 'signed-out' || code === 'suspended')) store.dispatch(sessionRefused(code))
   return outcome

@@ -112,7 +112,7 @@ export function renderScreen(element: ReactElement, answers: Answers = {}, me: P
 }
 
 // Real timers would keep Jest waiting for the cache to expire.
-beforeEach(() => void jest.useFakeTimers())
+beforeEach(() => void jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) }))
 
 afterEach(() => {
   cleanup()

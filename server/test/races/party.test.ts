@@ -66,6 +66,6 @@ it('carries the feed between two servers, and stops at once for a member who lef
   const [id = ''] = await here.give(ana, 'double-xp')
   await ana.call('POST /items/:id/gift', { id, toUserId: ben.id })
   const gift = expect.objectContaining({ name: 'feed:new', kind: 'gifted', handle: ana.handle })
-  await expect.poll(() => bens.heard, { timeout: 20_000 }).toContainEqual(gift)
+  await expect.poll(() => bens.heard).toContainEqual(gift)
   expect(await leavers.drained()).toMatchObject([{ kind: 'joined-party' }])
 })

@@ -36,6 +36,10 @@ export function checkInAt(shop: Shop, player: Person) {
   return player.call('POST /check-ins', { branchId: shop.branchId, ...shop.place })
 }
 
+export function listForSale(player: Person, itemInstanceId: string) {
+  return player.call('POST /listings', { itemInstanceId, currency: 'silver', price: 10 })
+}
+
 /** Each stack as `name ×count`, in the order served. */
 export async function stacksOf(player: Person, input: object = {}) {
   const { items } = await player.call('GET /inventory', input)

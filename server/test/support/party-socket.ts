@@ -1,5 +1,5 @@
 import { io } from 'socket.io-client'
-import { onTestFinished, vi } from 'vitest'
+import { expect, onTestFinished } from 'vitest'
 import type { Person } from '../../src/stand-in/client'
 import type { World } from './world'
 
@@ -13,8 +13,8 @@ export async function listen(world: World, person: Person) {
   const served = world.server.services.realtime.io.sockets.sockets.get(socket.id ?? '')
 
   const inRoom = (partyId: string) =>
-    vi.waitUntil(() => served?.rooms.has(`party:${partyId}`), { timeout: 20_000 })
-  const hears = (count: number) => vi.waitUntil(() => heard.length >= count, { timeout: 20_000 })
+    expect.poll(() => served?.rooms.has(`party:${partyId}`)).toBe(true)
+  const hears = (count: number) => expect.poll(() => heard.length).toBeGreaterThanOrEqual(count)
   /** A socket delivers in order, so after this round trip nothing sent earlier is still on its way. */
   const drained = async () => {
     await socket.emitWithAck('reaction', null)
