@@ -86,6 +86,8 @@ export function toast(page: Page, wanted: string | RegExp): Locator {
 
 /** Waits until this whole text, or a match of the pattern, is on the screen in view or was in a toast. */
 export async function see(page: Page, wanted: string | RegExp): Promise<void> {
+  // First, so that a text on the screen that is being left never counts.
+  await atRest(page)
   await text(page, wanted).or(toast(page, wanted)).first().waitFor({ state: 'attached' })
   await atRest(page)
 }

@@ -67,18 +67,18 @@ test('a retired card pays for 30 days even on a spent quota; after that, or at a
   await world.advance(30 * DAY_MS - 1)
   expect(await redeem(shop.cardId)).toBe('ok')
   await world.advance(1)
-  expect([await redeem(shop.cardId), await redeem(closed.cardId)]).toEqual([
-    'card-ended',
-    'shop-not-trading',
-  ])
+  expect([await redeem(shop.cardId), await redeem(closed.cardId)]).toEqual(['card-ended', 'shop-not-trading'])
   expect(await stacksOf(player, { type: 'stamp' })).toEqual(['Coffee stamp ×2', 'Coffee stamp ×2'])
   expect((await player.call('GET /merchants/:id/stamp-book', { id: shop.merchantId })).cards).toEqual([])
 })
 
 test('a reward that can be held only once does not take the stamps a second time', async () => {
-  const [shop, player] = await Promise.all([shopWithCard(world), world.player()])
-  const card = { id: shop.merchantId, stampsRequired: 1, rewardTemplateId: await shop.mint('badge') }
-  const { id } = await shop.owner.call('POST /merchants/:id/stamp-cards', card)
+  const [shop, player] = await Promise.all([shopWithCard(world, 1), world.player()])
+  const id = shop.cardId
+  // A new card refuses a badge, but one in older data may have it.
+  await world.db.rows(
+    sql`UPDATE stamp_cards SET reward_template_id = ${await shop.mint('badge')} WHERE id = ${id}`,
+  )
   await world.give(player, shop.stamp, 2)
   await player.call('POST /stamp-cards/:id/redeem', { id })
   expect((await player.send('POST /stamp-cards/:id/redeem', { id })).body.code).toBe('already-held')
@@ -98,4 +98,3 @@ test('a blocked shop’s cards and album are hidden, but what the player holds o
   await holder.call('POST /stamp-cards/:id/redeem', { id: shop.cardId })
   expect(await stacksOf(holder)).toEqual(['Free flat white ×1'])
 })
-

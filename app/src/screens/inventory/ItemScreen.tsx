@@ -80,7 +80,6 @@ function Details({ item }: { item: KnownItem }): ReactElement {
       <Story events={item.story} />
       {merchantId !== null && (
         <>
-          {' '}
           <Row
             icon="map-pin"
             title={issuerName(item)}
