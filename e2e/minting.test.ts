@@ -1,6 +1,6 @@
 import sharp from 'sharp'
 import { expect, test } from 'vitest'
-import { expectAccessible, fill, see, shot, tap, useApp } from './support'
+import { expectAccessible, fill, see, seeNo, shot, tap, useApp } from './support'
 
 const { world, open } = useApp()
 
@@ -88,6 +88,11 @@ test('an owner builds a gacha from its odds, renames it and retires it', async (
 test('a new owner starts a working card on one screen, and retires it', async () => {
   const { owner, merchantId: id } = await world.shop({ planTier: 'free' })
   const page = await open(owner, { path: 'shop/cards' })
+  await tap(page, 'One of my items', 'radio')
+  await tap(page, 'Start the card')
+  await see(page, 'Reward item: Choose one.')
+  await tap(page, 'A new coupon', 'radio')
+  await seeNo(page, /Choose one/)
   await fill(page, 'What a full card earns', 'Free flat white')
   await tap(page, 'Fewer: Stamps to fill it')
   await see(page, 'For 9 stamps')

@@ -7,6 +7,7 @@ import { useController } from 'react-hook-form'
 import { View } from 'react-native'
 import { FieldFrame, Icon, Text, Touchable, type AppForm } from '../../components'
 import { t } from '../../i18n'
+import { go } from '../../navigation/go'
 import { makeStyles } from '../../theme'
 import type { Draft } from './draft'
 import { DraftArt } from './Preview'
@@ -32,7 +33,9 @@ function ArtChoice({ label, result, chosen, locked, narrow, onChoose }: ArtChoic
       style={[styles.choice, narrow && styles.narrow]}
     >
       <View style={[styles.ring, chosen && styles.chosenRing]} />
-      <DraftArt draft={{ ...result, imageUrl: null }} size={36} />
+      <View style={locked && !chosen && styles.dimmed}>
+        <DraftArt draft={{ ...result, imageUrl: null }} size={36} />
+      </View>
       <Text variant="label" tone={chosen ? 'accent' : locked ? 'muted' : 'text'} center>
         {label}
       </Text>
@@ -73,6 +76,8 @@ export function TypeField({ form, draft }: DraftProps): ReactElement {
     form.setValue('transferable', transferable)
     form.setValue('onOffer', onOffer)
     form.clearErrors()
+    // Otherwise minting a prize from here could be taken for a second tap on what opened this screen.
+    go.setParams<'Minter'>({ type })
   }
 
   return (
@@ -90,7 +95,7 @@ export function TypeField({ form, draft }: DraftProps): ReactElement {
   )
 }
 
-/** A rarity above the plan can still be chosen, to see the item in it and be told which plan has it. */
+/** A rarity above the plan can still be chosen, to see the item in it. */
 export function RarityField({ form, draft, planTier }: DraftProps & { planTier: PlanTier }): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'rarity' })
   const { maxRarity } = PLANS[planTier]
@@ -135,5 +140,6 @@ const useStyles = makeStyles(({ color, radius, space }) => ({
     borderColor: color.outline,
   },
   chosenRing: { borderWidth: 2, borderColor: color.accent },
-  lock: { position: 'absolute', top: 5, right: 5 },
+  dimmed: { opacity: 0.5 },
+  lock: { position: 'absolute', top: 4, right: 4 },
 }))
