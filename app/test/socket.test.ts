@@ -54,3 +54,11 @@ test('a write names the socket, and whatever the socket then announces is read a
   await jest.advanceTimersByTimeAsync(1000)
   expect(store.getState().status.epoch).toBe(epoch + 2)
 })
+
+test('the first of a burst of changes is read at once, and the rest together', async () => {
+  const { epoch } = store.getState().status
+  for (let change = 0; change < 5; change += 1) socket.emit('changed')
+  expect(store.getState().status.epoch).toBe(epoch + 1)
+  await jest.advanceTimersByTimeAsync(60_000)
+  expect(store.getState().status.epoch).toBe(epoch + 2)
+})

@@ -30,6 +30,28 @@ describe('a write', () => {
     expect(next).not.toBe(lost)
   })
 
+  test('refreshes each read once, or only the one that it is known to change', async () => {
+    function Both() {
+      useRead('GET /inventory')
+      return <Handle />
+    }
+    const { sent } = renderScreen(<Both />, {
+      'GET /me': ME,
+      'GET /inventory': { items: [] },
+      'PATCH /me': ME,
+      'POST /inventory/seen': {},
+    })
+    await screen.findByText('marlow')
+    async function readsAfter(write: () => Promise<unknown>) {
+      const before = sent.length
+      await inReact(write)
+      await inReact(() => jest.advanceTimersByTimeAsync(1000))
+      return sent.slice(before + 1).map(({ route }) => route).sort()
+    }
+    expect(await readsAfter(() => act('PATCH /me', { theme: 'light' }))).toEqual(['GET /inventory', 'GET /me'])
+    expect(await readsAfter(() => act('POST /inventory/seen', { templateIds: [] }))).toEqual(['GET /inventory'])
+  })
+
   test('is sent once when it is asked for twice at the same time', async () => {
     const { sent } = renderScreen(button, { 'PATCH /me': ME })
     await inReact(() =>

@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTheme, type Tone } from '../theme'
 
 export type IconName = keyof typeof Feather.glyphMap
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = 'accent', color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'accent', color }: IconProps): ReactElement {
   const theme = useTheme()
   return <Feather aria-hidden name={name} size={size} color={color ?? theme.color[tone]} />
-}
+})

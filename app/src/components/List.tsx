@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list'
-import type { ReactElement, ReactNode } from 'react'
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
+import { useDeferredValue, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Read } from '../state'
 import { makeStyles, useTheme } from '../theme'
@@ -18,7 +18,11 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'ex
   header?: ReactNode
   empty: ReactNode
   columns?: 1 | 2
+  /** Names what the rows were chosen by. Another selection starts at its top. */
+  selection?: string
 }
+
+const NO_ROWS: never[] = []
 
 /** A long list with every state of its read. It fills a `Screen` that has `scroll={false}`. */
 export function List<Item>({
@@ -29,6 +33,7 @@ export function List<Item>({
   header,
   empty,
   columns = 1,
+  selection,
   ...rest
 }: ListProps<Item>): ReactElement {
   const styles = useStyles()
@@ -37,10 +42,17 @@ export function List<Item>({
   const refreshControl = usePullToRefresh(read.refetch)
   const isCramped = useIsCramped()
   const overhang = columns === 2 ? space.md / 2 : 0
+  // Rows that are already known are the slow part of opening a screen, so the rest of it answers the tap first.
+  const isOpening = useDeferredValue(false, true) && items.length > 0
+  const list = useRef<FlashListRef<Item>>(null)
+  useLayoutEffect(() => {
+ if (selection !== undefined) list.current?.scrollToTop({ animated: false })
+}, [selection])
   return (
     <View style={styles.list}>
       <FlashList
-        data={items}
+        ref={list}
+        data={isOpening ? NO_ROWS : items}
         keyExtractor={keyOf}
         numColumns={isCramped ? 1 : columns}
         renderItem={({ item }) => (
@@ -54,10 +66,10 @@ export function List<Item>({
           </View>
         }
         ListEmptyComponent={
-          <View>{read.data === undefined ? <Unloaded read={read} /> : !read.hasMore && empty}</View>
+          <View>{read.data === undefined ? <Unloaded read={read} /> : !read.hasMore && !isOpening && empty}</View>
         }
         ListFooterComponent={read.hasMore && !read.error ? <Spinner /> : null}
-        onEndReached={read.loadMore}
+        onEndReached={isOpening ? undefined : read.loadMore}
         refreshControl={refreshControl}
         // New rows arrive at the top, and should be seen there.
         maintainVisibleContentPosition={{ disabled: true }}

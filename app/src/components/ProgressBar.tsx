@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Bar } from 'react-native-progress'
 import { useTheme, type Tone } from '../theme'
@@ -10,7 +10,7 @@ interface ProgressBarProps {
   tone?: Tone
 }
 
-export function ProgressBar({ value, goal, label, tone = 'accent' }: ProgressBarProps): ReactElement {
+export const ProgressBar = memo(function ProgressBar({ value, goal, label, tone = 'accent' }: ProgressBarProps): ReactElement {
   const theme = useTheme()
   const reached = Math.min(value, goal)
   return (
@@ -35,4 +35,4 @@ export function ProgressBar({ value, goal, label, tone = 'accent' }: ProgressBar
       />
     </View>
   )
-}
+})

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { atChosenSize } from '../device/text-size'
-import { useTheme, type TextVariant, type Tone } from '../theme'
+import { makeStyles, useTheme, type TextVariant, type Tone } from '../theme'
 
 interface TextProps extends Omit<NativeTextProps, 'allowFontScaling'> {
   variant?: TextVariant
@@ -31,10 +31,10 @@ const SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
 /** A heading longer than this, such as a name that a shop wrote, is set smaller. */
 const LONGEST_HEADING = 32
 
-export function Text({ variant = 'body', tone, center, style, ...rest }: TextProps): ReactElement {
+export const Text = memo(function Text({ variant = 'body', tone, center, style, ...rest }: TextProps): ReactElement {
   const theme = useTheme()
   const level = HEADING_LEVELS[variant]
-  const color = theme.color[tone ?? (variant === 'caption' ? 'muted' : 'text')]
+  const color = useTones()[tone ?? (variant === 'caption' ? 'muted' : 'text')]
   const isWordy = level === 1 && typeof rest.children === 'string' && rest.children.length > LONGEST_HEADING
   const type = theme.type[isWordy ? 'name' : variant]
   const limit = rest.maxFontSizeMultiplier ?? SCALE_LIMITS[variant] ?? MAX_FONT_SCALE
@@ -43,7 +43,11 @@ export function Text({ variant = 'body', tone, center, style, ...rest }: TextPro
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       maxFontSizeMultiplier={limit}
-      style={atChosenSize([type, { color }, center && { textAlign: 'center' }, style], limit)}
+      style={atChosenSize([type, color, center && { textAlign: 'center' }, style], limit)}
     />
   )
-}
+})
+
+const useTones = makeStyles(({ color }) =>
+  Object.fromEntries(Object.entries(color).map(([name, value]) => [name, { color: value }])),
+)

@@ -1,4 +1,5 @@
 import type { PageLook } from './page'
+import './page.css'
 
 /** Makes the browser's scroll bars and margins match the app, and says which language to read it in. */
 export function describePage({ theme, background, language }: PageLook): void {

@@ -32,6 +32,8 @@ void i18next.init({
 
 let language: Language = 'en'
 let numbers = new Intl.NumberFormat(language)
+/** The texts that take no values, which i18next would look up afresh on every render. */
+const plainTexts = new Map<string, string>()
 
 export function currentLanguage(): Language {
   return language
@@ -39,6 +41,7 @@ export function currentLanguage(): Language {
 
 export function applyLanguage(next: Language): void {
   language = next
+  plainTexts.clear()
   numbers = new Intl.NumberFormat(next)
   void i18next.changeLanguage(next)
 }
@@ -59,7 +62,10 @@ function translate(key: string, values: RefusalDetails): string {
 
 /** Call it while rendering, never at a module's top level: screens mount again when the language changes. */
 export function t<Key extends TextKey>(key: Key, ...[values]: Values<Catalogue[Key]>): string {
-  return translate(key, values ?? {})
+  if (values) return translate(key, values)
+  const text = plainTexts.get(key) ?? translate(key, {})
+  plainTexts.set(key, text)
+  return text
 }
 
 export function refusalText(code: RefusalCode, details: RefusalDetails = {}): string {

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { createElement, memo, useMemo, useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { InTabsContext } from '../components/insets'
 import { t } from '../i18n'
 import { usePreferences } from '../state'
@@ -24,14 +25,15 @@ const ROUTES = SCREENS.map((entry) => ({ name: entry.name, component: framed(ent
 const TAB_ROUTES = TABS.flatMap((tab) => ROUTES.filter(({ name }) => name === tab))
 const STACK_ROUTES = ROUTES.filter(({ name }) => !isTab(name))
 
+// `device/page.css` finds the covered screens by the two ids below.
 function Tabs(): ReactElement {
   return (
     <InTabsContext value>
-      <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+<View id="tabs" style={styles.fill}><Tab.Navigator tabBar={({ state }) => <TabBar current={state.index} />} screenOptions={{ headerShown: false }}>
         {TAB_ROUTES.map((route) => (
           <Tab.Screen key={route.name} {...route} />
         ))}
-      </Tab.Navigator>
+      </Tab.Navigator></View>
     </InTabsContext>
   )
 }
@@ -55,13 +57,15 @@ export const Navigator = memo(function Navigator({ onReady }: { onReady: () => v
         onReady()
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+<View id="stack" style={styles.fill}><Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {STACK_ROUTES.map((route) => (
           <Stack.Screen key={route.name} {...route} />
         ))}
-      </Stack.Navigator>
+      </Stack.Navigator></View>
       {ready && OVERLAYS.map((overlay, index) => createElement(overlay(), { key: `${index} ${language}` }))}
     </NavigationContainer>
   )
 })
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

@@ -1,14 +1,13 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { BlurView } from 'expo-blur'
 import { LinearGradient } from 'expo-linear-gradient'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, Touchable, type IconName } from '../components'
 import { useBottomGap } from '../components/insets'
 import { t } from '../i18n'
 import { usePreferences } from '../state'
 import { makeStyles, TAB_BAR } from '../theme'
-import { TABS, type TabName } from './go'
+import { navigator, TABS, type TabName } from './go'
 
 const ICONS: Record<TabName, IconName> = {
   Map: 'map',
@@ -18,7 +17,7 @@ const ICONS: Record<TabName, IconName> = {
   Profile: 'user',
 }
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+export const TabBar = memo(function TabBar({ current }: { current: number }): ReactElement {
   const styles = useStyles()
   const bottom = useBottomGap()
   const { language } = usePreferences()
@@ -28,7 +27,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       <LinearGradient colors={TAB_BAR.frost} style={StyleSheet.absoluteFill} />
       <View role="tablist" style={styles.tabs}>
         {TABS.map((name, index) => {
-          const selected = state.index === index
+          const selected = current === index
           const color = selected ? TAB_BAR.active : TAB_BAR.inactive
           return (
             <Touchable
@@ -36,7 +35,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               role="tab"
               aria-selected={selected}
               aria-label={t(`tab.${name}`)}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigator.navigate(name)}
               style={styles.tab}
             >
               <Icon name={ICONS[name]} size={22} color={color} />
@@ -54,7 +53,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       </View>
     </View>
   )
-}
+})
 
 const useStyles = makeStyles(({ space, type }) => ({
   bar: {

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native'
-import { createElement, useMemo, type ReactElement } from 'react'
+import { createElement, useMemo, useState, type ReactElement } from 'react'
 import { ErrorBoundary } from '../components/ErrorBoundary'
-import { usePreferences } from '../state'
+import { useMe, usePreferences } from '../state'
+import { MeContext } from '../state/session'
 import { Focus } from '../state/visibility'
 import type { ScreenEntry } from './area'
 
@@ -12,10 +13,16 @@ export function framed(entry: ScreenEntry<object>): (props: RouteProps) => React
   return function FramedScreen({ route }: RouteProps): ReactElement {
     const focused = useIsFocused()
     const { language } = usePreferences()
-    const screen = useMemo(() => createElement(entry.screen(), route.params), [route.params])
+    // Covered, it keeps the user that it last showed, so that a new balance draws one screen rather than all.
+    const me = useMe()
+    const [shownMe, setShownMe] = useState(focused ? me : null)
+    if (focused && shownMe !== me) setShownMe(me)
+    // A link opens its screen over the map, which can wait until it is uncovered.
+    const wasSeen = shownMe !== null
+    const screen = useMemo(() => wasSeen && createElement(entry.screen(), route.params), [wasSeen, route.params])
     return (
       <Focus value={focused}>
-        <ErrorBoundary key={language}>{screen}</ErrorBoundary>
+        <MeContext value={shownMe}><ErrorBoundary key={language}>{screen}</ErrorBoundary></MeContext>
       </Focus>
     )
   }

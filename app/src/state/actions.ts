@@ -1,18 +1,23 @@
-import type { OutputOf, WriteKey } from '@stamp/core/contract/index'
+import type { OutputOf, ReadKey, WriteKey } from '@stamp/core/contract/index'
 import { MINUTE_MS } from '@stamp/core/rules/dates'
 import { getRandomBytes } from 'expo-crypto'
 import { useCallback, useState } from 'react'
 import { isUnanswered, type FailureCode, type Outcome } from './outcome'
 import type { InputArgs } from './reads'
 import { request, type Call } from './request'
-import { wentStale } from './status'
+import { routeWentStale, wentStale } from './status'
 import { currentStatus, store } from './store'
 import { toast } from './toasts'
 
 /** After this long, the same input is a new wish rather than a retry. */
 const RETRY_WINDOW_MS = 10 * MINUTE_MS
-/** A POST so that the code stays out of addresses and logs. It changes nothing. */
-const ONLY_ASKS: WriteKey = 'POST /till/lookup'
+/** The few writes that are known to change little. Any other makes every read stale. */
+const CHANGES_ONLY: Partial<Record<WriteKey, ReadKey[]>> = {
+  // A POST only so that the code stays out of addresses and logs.
+  'POST /till/lookup': [],
+  'POST /inventory/seen': ['GET /inventory'],
+  'POST /me/profile-codes': ['GET /me/profile-codes'],
+}
 
 interface ActionOptions {
   /** No toast for any failure, or for these, because the caller shows them. */
@@ -51,7 +56,9 @@ function send(route: WriteKey, input: object, { picture, sameAs }: ActionOptions
     attempt.inFlight = undefined
     if (outcome.ok || !isUnanswered(outcome)) attempts.delete(name)
     // A refusal often means that the screen was out of date, and a timeout may hide a success.
-    if (route !== ONLY_ASKS && (outcome.ok || outcome.code !== 'offline')) store.dispatch(wentStale())
+    if (outcome.ok || outcome.code !== 'offline') {
+ for (const action of CHANGES_ONLY[route]?.map((read) => routeWentStale(read)) ?? [wentStale()]) store.dispatch(action)
+}
     return outcome
   }))
 }

@@ -8,19 +8,21 @@ export interface Page<Item = unknown> {
 }
 
 /** The reads asked for in the latest epoch. Kept apart from the answers, so that an unchanged one draws nothing. */
-let asked = { epoch: 0, cacheKeys: new Set<string | undefined>() }
+let asked = { epoch: 0, routeEpochs: new Map<string | undefined, number>() }
 
-export function askedIn(epoch: number): Set<string | undefined> {
-  if (asked.epoch !== epoch) asked = { epoch, cacheKeys: new Set() }
-  return asked.cacheKeys
+/** By cache key, the epoch that its route had at the time. */
+export function askedIn(epoch: number): Map<string | undefined, number> {
+  if (asked.epoch !== epoch) asked = { epoch, routeEpochs: new Map() }
+  return asked.routeEpochs
 }
 
 const baseQuery: BaseQueryFn<Call & { cursor?: string }, unknown, Failure> = async (
   { route, input, cursor },
   store,
 ) => {
+  const { epoch, routeEpochs } = statusIn(store)
   // A further page makes the earlier ones no fresher.
-  if (!cursor) askedIn(statusIn(store).epoch).add(store.queryCacheKey)
+  if (!cursor) askedIn(epoch).set(store.queryCacheKey, routeEpochs[route] ?? 0)
   const outcome = await request(store, { route, input: cursor ? { ...input, cursor } : input })
   return outcome.ok ? { data: outcome.data } : { error: outcome }
 }

@@ -18,17 +18,18 @@ function cacheKeyOf(endpointName: Endpoint, queryArgs: Call): string {
 export function useKeptFresh(endpoint: Endpoint, call: Call | null, refetch: () => unknown): void {
   const { isVisible, subscribe } = useVisibility()
   const cacheKey = call && cacheKeyOf(endpoint, call)
-  // No write changes the server's settings.
-  const isFixed = call?.route === 'GET /config'
+  const route = call?.route
 
   useEffect(() => {
-    if (cacheKey === null) return
+    if (cacheKey === null || !route) return
     const isDue = (hasReturned: boolean): boolean => {
       const entry = store.getState().api.queries[cacheKey]
       if (!isVisible() || !entry?.startedTimeStamp || entry.status === QueryStatus.pending) return false
-      if (isFixed && !entry.error) return false
+      // No write changes the server's settings.
+      if (route === 'GET /config' && !entry.error) return false
       const isOld = entry.error !== undefined || Date.now() - entry.startedTimeStamp > FRESH_FOR_MS
-      return (hasReturned && isOld) || !askedIn(currentStatus().epoch).has(cacheKey)
+      const { epoch, routeEpochs } = currentStatus()
+      return (hasReturned && isOld) || askedIn(epoch).get(cacheKey) !== (routeEpochs[route] ?? 0)
     }
     let wasVisible = false
     let timer: ReturnType<typeof setTimeout> | undefined
@@ -48,5 +49,5 @@ export function useKeptFresh(endpoint: Endpoint, call: Call | null, refetch: () 
       clearTimeout(timer)
       unsubscribe()
     }
-  }, [cacheKey, isFixed, isVisible, subscribe, refetch])
+  }, [cacheKey, route, isVisible, subscribe, refetch])
 }

@@ -6,8 +6,8 @@ import { request, serverUrl } from './request'
 import { statusChanged, wentStale, type Status } from './status'
 import { currentStatus, store, watchStatus } from './store'
 
-/** A burst of `changed` events causes one round of reads. */
-const COALESCE_MS = 120
+/** The first `changed` is acted on at once, and any that follow it this closely in one more round of reads. */
+const COALESCE_MS = 250
 const TURNED_AWAY_RETRY_MS = 10_000
 /** One dropped request is no reason to close a working socket and miss what it brings. */
 const OFFLINE_GRACE_MS = 3000
@@ -33,11 +33,15 @@ function wishOf({ inForeground, online }: Status): 'open' | 'closed' | 'in-doubt
 /** Keeps the socket open while the app is in the foreground, until the returned function is called. */
 export function keepConnected(socket: AppSocket): () => void {
   let pending: ReturnType<typeof setTimeout> | undefined
+  let hasHeardMore = false
   const markStale = (): void => {
-    pending ??= setTimeout(() => {
+    hasHeardMore = pending !== undefined
+    if (hasHeardMore) return
+    pending = setTimeout(() => {
       pending = undefined
-      store.dispatch(wentStale())
+      if (hasHeardMore) markStale()
     }, COALESCE_MS)
+    store.dispatch(wentStale())
   }
   // The refusal says whether the session ended or the account was suspended, and ends it here.
   const askWhy = (): void => void request(store, { route: 'GET /me', input: {} })

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import type { RouteKey } from '@stamp/core/contract/index'
 import type { Language, ThemeName } from '@stamp/core/rules/account'
 
 export type Session = { kind: 'user'; token: string; userId: string } | { kind: 'device'; token: string }
@@ -22,6 +23,8 @@ export interface Status {
   inForeground: boolean
   /** Grows whenever the server's data may have changed. A read from an earlier epoch is stale. */
   epoch: number
+  /** Grows when only this route's answers may have changed. */
+  routeEpochs: Partial<Record<RouteKey, number>>
   clockOffsetMs: number
   /** Sent with writes, so that the socket does not repeat what their replies have said. */
   socketId?: string
@@ -35,6 +38,7 @@ const initialState: Status = {
   online: true,
   inForeground: true,
   epoch: 0,
+  routeEpochs: {},
   clockOffsetMs: 0,
 }
 
@@ -45,6 +49,9 @@ export const statusSlice = createSlice({
     statusChanged: (status, { payload }: PayloadAction<Partial<Status>>) => Object.assign(status, payload),
     wentStale(status) {
       status.epoch += 1
+    },
+    routeWentStale({ routeEpochs }, { payload: route }: PayloadAction<RouteKey>) {
+      routeEpochs[route] = (routeEpochs[route] ?? 0) + 1
     },
     serverReached(status, { payload: reached }: PayloadAction<boolean>) {
       if (reached && !status.online) status.epoch += 1
@@ -62,4 +69,4 @@ export const statusSlice = createSlice({
   },
 })
 
-export const { statusChanged, wentStale, serverReached, clockRead, sessionRefused } = statusSlice.actions
+export const { statusChanged, wentStale, routeWentStale, serverReached, clockRead, sessionRefused } = statusSlice.actions

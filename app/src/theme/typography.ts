@@ -3,7 +3,7 @@ import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold'
 import { Geist_700Bold } from '@expo-google-fonts/geist/700Bold'
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold'
 import { Montserrat_800ExtraBold } from '@expo-google-fonts/montserrat/800ExtraBold'
-import type { TextStyle } from 'react-native'
+import { StyleSheet, type TextStyle } from 'react-native'
 
 export const FONT_FILES = {
   Geist_400Regular,
@@ -17,7 +17,7 @@ function face(fontFamily: keyof typeof FONT_FILES, fontSize: number, lineHeight:
   return { fontFamily, fontSize, lineHeight }
 }
 
-export const TYPE = {
+export const TYPE = StyleSheet.create({
   hero: { ...face('Montserrat_800ExtraBold', 36, 44), letterSpacing: -0.8 },
   title: { ...face('Montserrat_800ExtraBold', 28, 34), letterSpacing: -0.6 },
   name: face('Montserrat_700Bold', 20, 26),
@@ -32,6 +32,6 @@ export const TYPE = {
   caption: face('Geist_400Regular', 12, 16),
   label: face('Geist_600SemiBold', 12, 16),
   tag: { ...face('Geist_700Bold', 11, 16), letterSpacing: 0.6, textTransform: 'uppercase' },
-} satisfies Record<string, TextStyle>
+})
 
 export type TextVariant = keyof typeof TYPE

@@ -2,10 +2,11 @@ import { rarityLevel } from '@stamp/core/rules/items'
 import type { Category } from '@stamp/core/rules/merchants'
 import { memo, type ReactElement } from 'react'
 import { G } from 'react-native-svg'
+import { shallowEqual } from 'react-redux'
 import { useTheme, withAlpha } from '../../theme'
 import { Canvas } from './Canvas'
 import { Finery } from './drawings/Finery'
-import { ItemDrawing, type Drawable } from './drawings/ItemDrawing'
+import { DRAWN_FIELDS, ItemDrawing, type Drawable } from './drawings/ItemDrawing'
 import { placed } from './geometry'
 import { Picture } from './Picture'
 
@@ -22,6 +23,11 @@ interface ItemArtProps {
   outline?: boolean
   /** Gives a stamp its shop's glyph. */
   category?: Category
+}
+
+/** Each answer from the server brings new objects for the same items. */
+function looksTheSame({ item: a, ...restOfA }: ItemArtProps, { item: b, ...restOfB }: ItemArtProps): boolean {
+  return DRAWN_FIELDS.every((field) => a[field] === b[field]) && shallowEqual(restOfA, restOfB)
 }
 
 /** An item's uploaded picture, or else our drawing of it. The text beside it names it. */
@@ -54,4 +60,4 @@ export const ItemArt = memo(function ItemArt({
   )
   if (outline) return drawn
   return <Picture url={item.imageUrl} size={size} frame={rarity[item.rarity]} fallback={drawn} />
-})
+}, looksTheSame)

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { makeStyles, withAlpha } from '../../theme'
 import { Icon, type IconName } from '../Icon'
@@ -12,7 +12,7 @@ interface PinDiscProps {
 
 const TONES = { solid: 'onAccent', outline: 'accent', quiet: 'muted' } as const
 
-export function PinDisc({ icon, look, chosen }: PinDiscProps): ReactElement {
+export const PinDisc = memo(function PinDisc({ icon, look, chosen }: PinDiscProps): ReactElement {
   const styles = useStyles()
   return (
     <View style={[styles.halo, chosen && styles.chosen]}>
@@ -21,7 +21,7 @@ export function PinDisc({ icon, look, chosen }: PinDiscProps): ReactElement {
       </View>
     </View>
   )
-}
+})
 
 const useStyles = makeStyles(({ color, radius }) => ({
   halo: { padding: 2, borderRadius: radius.pill },

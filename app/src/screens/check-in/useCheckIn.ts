@@ -1,6 +1,6 @@
 import type { CheckInResult, Standing } from '@stamp/core/contract/check-in'
 import type { InputOf } from '@stamp/core/contract/index'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useCallback, useEffect, useEffectEvent, useState } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { haptic } from '../../device/haptics'
 import { act, isUnanswered, toast, useMe, type Outcome } from '../../state'
@@ -75,6 +75,6 @@ export function useCheckIn(today: Standing | undefined): CheckInFlow {
     checkIn,
     problemAt: (shop) => (failed?.situation === situationAt(shop) ? failed.problem : undefined),
     success,
-    dismiss: () => setSuccess(null),
+    dismiss: useCallback(() => setSuccess(null), []),
   }
 }

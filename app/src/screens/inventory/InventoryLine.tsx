@@ -1,3 +1,4 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query'
 import type { Stack } from '@stamp/core/contract/inventory'
 import { leadingCard } from '@stamp/core/rules/inventory'
 import { memo, type ReactElement } from 'react'
@@ -6,7 +7,7 @@ import { Pill, Section, useIsCramped } from '../../components'
 import { ItemTile } from '../../components/art'
 import { t } from '../../i18n'
 import { go } from '../../navigation/go'
-import { serverNow } from '../../state'
+import { useNow } from '../../state'
 import { makeStyles } from '../../theme'
 import { stackCaption } from './captions'
 import { markSeen } from './new-marks'
@@ -15,6 +16,7 @@ import { TILES_PER_LINE, type Line } from './shelves'
 import { StampBookRow } from './StampBookRow'
 
 function StackTile({ stack }: { stack: Stack }): ReactElement {
+  const now = useNow()
   function open(): void {
     markSeen([stack])
     openItem(stack)
@@ -22,12 +24,17 @@ function StackTile({ stack }: { stack: Stack }): ReactElement {
   return (
     <ItemTile
       item={stack}
-      caption={stackCaption(stack, serverNow())}
+      caption={stackCaption(stack, now)}
       count={stack.count}
       isNew={stack.isNew}
       onPress={open}
     />
   )
+}
+
+/** One changed stack, or the server's answer after the wallet's, lays every line out anew. */
+function holdsTheSame(before: { line: Line }, after: { line: Line }): boolean {
+  return copyWithStructuralSharing(before.line, after.line) === before.line
 }
 
 export const InventoryLine = memo(function InventoryLine({ line }: { line: Line }): ReactElement {
@@ -71,7 +78,7 @@ export const InventoryLine = memo(function InventoryLine({ line }: { line: Line 
         </View>
       )
   }
-})
+}, holdsTheSame)
 
 const useStyles = makeStyles(({ space }) => ({
   pair: { flexDirection: 'row' },

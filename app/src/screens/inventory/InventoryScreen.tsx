@@ -125,8 +125,7 @@ export function InventoryScreen(): ReactElement {
         onChange={setType}
       />
       <List
-        // Another selection starts at its top.
-        key={JSON.stringify({ ...query, search: Boolean(search) })}
+        selection={JSON.stringify(query)}
         read={stacks}
         items={lines}
         keyOf={(line) => line.key}

@@ -19,6 +19,10 @@ import { unexpired, useWallet } from './wallet'
 /** Without the server, an item has no story. */
 export type KnownItem = Omit<ItemDetail, 'story' | 'hasPartyMate' | 'onProfile'> & Partial<ItemDetail>
 
+function useWalletFor(read: Read<unknown>): Stack[] | undefined {
+  return useWallet(!useOnline() || read.data === undefined)
+}
+
 /** Offline, the wallet wins even over an earlier answer: it was kept fresh while that screen was covered. */
 function useOrSaved<Data>(read: Read<Data>, saved: Data | undefined): Data | undefined {
   const online = useOnline()
@@ -28,16 +32,15 @@ function useOrSaved<Data>(read: Read<Data>, saved: Data | undefined): Data | und
 
 export function useStacks(query: Query): PagedRead<OutputOf<'GET /inventory'>> {
   const read = usePagedRead('GET /inventory', toInput(query), { keepPrevious: true })
-  const wallet = useWallet()
+  const wallet = useWalletFor(read)
   const online = useOnline()
-  const isNeeded = !online || read.data === undefined
   const saved = useMemo(() => {
-    if (!wallet || !isNeeded) return undefined
+    if (!wallet) return undefined
     const now = serverNow()
     const items = selectStacks(unexpired(wallet, now), query, now)
     // While the server may still answer, an empty selection proves nothing.
     return items.length > 0 || !online ? { items } : undefined
-  }, [wallet, isNeeded, online, query])
+  }, [wallet, online, query])
   const data = useOrSaved(read, saved)
   return data && data === saved ? { ...read, data, items: data.items, hasMore: false } : read
 }
@@ -53,7 +56,7 @@ function savedItem(wallet: Stack[] | undefined, itemId: string): KnownItem | und
 
 export function useItem(itemId: string): Read<KnownItem> {
   const read = useRead('GET /items/:id', { id: itemId })
-  const saved = savedItem(useWallet(), itemId)
+  const saved = savedItem(useWalletFor(read), itemId)
   const item = useOrSaved<KnownItem>(read, saved && { ...read.data, ...saved })
   const now = useNow()
   return { ...read, data: item && { ...item, state: stateAt(item, now) } }
@@ -61,6 +64,6 @@ export function useItem(itemId: string): Read<KnownItem> {
 
 export function useStampBook(merchantId: string): Read<StampBook> {
   const read = useRead('GET /merchants/:id/stamp-book', { id: merchantId })
-  const saved = useWallet()?.find((stack) => stack.stampBook?.shop.id === merchantId)?.stampBook
+  const saved = useWalletFor(read)?.find((stack) => stack.stampBook?.shop.id === merchantId)?.stampBook
   return { ...read, data: useOrSaved(read, saved) }
 }

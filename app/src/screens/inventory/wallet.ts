@@ -5,6 +5,7 @@ import { hasExpired } from '@stamp/core/rules/items'
 import { LIMITS } from '@stamp/core/rules/limits'
 import { useEffect, useMemo, useSyncExternalStore } from 'react'
 import { accountFile, useMe, useRead } from '../../state'
+import { useStatus } from '../../state/store'
 
 /** At three bytes a character, this and the cache of other reads stay under Android's 6 MB. */
 export const WALLET_CHARACTERS = 400_000
@@ -58,10 +59,10 @@ export function unexpired(stacks: readonly Stack[], now: Date): Stack[] {
   })
 }
 
-/** Undefined until something has been saved for this account. */
-export function useWallet(): Stack[] | undefined {
-  const { id } = useMe()
-  return useSyncExternalStore(subscribe, () => (kept?.userId === id ? kept.stacks : undefined))
+/** Undefined until something has been saved for this account, and while the server's own answer serves. */
+export function useWallet(isNeeded: boolean): Stack[] | undefined {
+  const userId = useStatus(({ session }) => session?.kind === 'user' && session.userId)
+  return useSyncExternalStore(subscribe, () => (isNeeded && kept?.userId === userId ? kept.stacks : undefined))
 }
 
 /** Keeps the wallet up to date from any screen, so that a coupon works offline before it was ever opened. */

@@ -14,9 +14,11 @@ import { Seal } from './Seal'
 import { Bell, Clover, Compass, HouseNumber, Mask, Moon, SnowGlobe, Sparkler } from './Souvenirs'
 import { Ticket } from './Ticket'
 
+export const DRAWN_FIELDS = ['type', 'rarity', 'imageUrl', 'effect', 'platformKey'] as const
+
 /** An `ItemSummary` fits, and so does a form's unsaved draft. */
 export type Drawable = Pick<ItemSummary, 'type' | 'rarity'> &
-  Partial<Pick<ItemSummary, 'imageUrl' | 'effect' | 'platformKey'>>
+  Partial<Pick<ItemSummary, (typeof DRAWN_FIELDS)[number]>>
 
 interface Details extends DrawingProps {
   category?: Category

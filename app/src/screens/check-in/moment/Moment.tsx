@@ -1,6 +1,6 @@
 import { rankForXp } from '@stamp/core/rules/ranks'
 import { LinearGradient } from 'expo-linear-gradient'
-import { useEffect, useState, type ReactElement } from 'react'
+import { memo, useEffect, useState, type ReactElement } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { Button, Card, Layer, Screen, Text } from '../../../components'
 import { Flame } from '../../../components/art'
@@ -22,7 +22,7 @@ function headline({ firstOfDay, streakDays }: Success['result']): string {
 }
 
 /** The result of a check-in. Everything in it has already been paid. */
-export function Moment({ result, shopName, onClose }: Success & { onClose: () => void }): ReactElement {
+export const Moment = memo(function Moment({ result, shopName, onClose }: Success & { onClose: () => void }): ReactElement {
   const styles = useStyles()
   const { color } = useTheme()
   const [isSkipped, setSkipped] = useState(false)
@@ -83,7 +83,7 @@ export function Moment({ result, shopName, onClose }: Success & { onClose: () =>
       </View>
     </Layer>
   )
-}
+})
 
 const useStyles = makeStyles(({ color, size }) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: color.page },
