@@ -12,6 +12,11 @@ function Handle() {
   return <Loaded read={useRead('GET /me')}>{(me) => <Text>{me.handle}</Text>}</Loaded>
 }
 
+function Both() {
+  useRead('GET /inventory')
+  return <Handle />
+}
+
 describe('a write', () => {
   const button = <Button label="Rename" onPress={() => act('PATCH /me', { handle: 'oak' })} />
 
@@ -31,10 +36,6 @@ describe('a write', () => {
   })
 
   test('refreshes each read once, or only the one that it is known to change', async () => {
-    function Both() {
-      useRead('GET /inventory')
-      return <Handle />
-    }
     const { sent } = renderScreen(<Both />, {
       'GET /me': ME,
       'GET /inventory': { items: [] },
@@ -46,10 +47,18 @@ describe('a write', () => {
       const before = sent.length
       await inReact(write)
       await inReact(() => jest.advanceTimersByTimeAsync(1000))
-      return sent.slice(before + 1).map(({ route }) => route).sort()
+      return sent
+        .slice(before + 1)
+        .map(({ route }) => route)
+        .sort()
     }
-    expect(await readsAfter(() => act('PATCH /me', { theme: 'light' }))).toEqual(['GET /inventory', 'GET /me'])
-    expect(await readsAfter(() => act('POST /inventory/seen', { templateIds: [] }))).toEqual(['GET /inventory'])
+    expect(await readsAfter(() => act('PATCH /me', { theme: 'light' }))).toEqual([
+      'GET /inventory',
+      'GET /me',
+    ])
+    expect(await readsAfter(() => act('POST /inventory/seen', { templateIds: [] }))).toEqual([
+      'GET /inventory',
+    ])
   })
 
   test('is sent once when it is asked for twice at the same time', async () => {
@@ -90,6 +99,16 @@ describe('a read', () => {
     await waitFor(() => expect(replies).toHaveLength(2))
     await inReact(async () => replies[1]?.({ ...ME, handle: 'after' }))
     await screen.findByText('after')
+  })
+
+  test('that always fails sets off no refreshes by the answers to others', async () => {
+    const { sent } = renderScreen(<Both />, {
+      'GET /inventory': () => Promise.reject(new Error('lost')),
+      'GET /me': () => new Promise((resolve) => setTimeout(() => resolve(ME), 50)),
+    })
+    await screen.findByText('marlow')
+    await inReact(() => jest.advanceTimersByTimeAsync(500))
+    expect(sent).toHaveLength(2)
   })
 
   test('shows a failure with a retry, and does not retry by itself', async () => {

@@ -59,10 +59,12 @@ export function unexpired(stacks: readonly Stack[], now: Date): Stack[] {
   })
 }
 
-/** Undefined until something has been saved for this account, and while the server's own answer serves. */
-export function useWallet(isNeeded: boolean): Stack[] | undefined {
+/** Undefined until something has been saved for this account, and while it is not needed. */
+export function useWallet(isNeeded = true): Stack[] | undefined {
   const userId = useStatus(({ session }) => session?.kind === 'user' && session.userId)
-  return useSyncExternalStore(subscribe, () => (isNeeded && kept?.userId === userId ? kept.stacks : undefined))
+  return useSyncExternalStore(subscribe, () =>
+    isNeeded && kept?.userId === userId ? kept.stacks : undefined,
+  )
 }
 
 /** Keeps the wallet up to date from any screen, so that a coupon works offline before it was ever opened. */
