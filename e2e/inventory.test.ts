@@ -163,3 +163,34 @@ test('with no signal, a restarted app searches its inventory and shows coupons a
   await tap(page, 'Next coupon')
   await see(page, spacedCode(spares[0].code))
 })
+
+test('a covered inventory keeps its layout and its place, and takes no keyboard focus', async () => {
+  const [shop, player] = await Promise.all([world.shop(), world.player()])
+  for (let number = 1; number <= 12; number += 1)
+    await world.give(player, await shop.mint('coupon', { name: `Treat ${number}` }))
+  const page = await open(player, { path: 'inventory' })
+  await see(page, /^Treat/)
+  const field = await page.getByRole('searchbox').elementHandle()
+  const takesFocus = () => field?.evaluate((input) => (input.focus(), document.activeElement === input))
+  const list = await page.getByRole('heading', { name: 'Coupons' }).evaluateHandle((heading) => {
+    let scroller: Element = heading
+    while (getComputedStyle(scroller).overflowY !== 'auto' && scroller.parentElement)
+      scroller = scroller.parentElement
+    scroller.scrollTop = 300
+    return scroller
+  })
+  const place = () => list.evaluate(({ scrollTop }) => scrollTop)
+
+  await tap(page, 'Past items')
+  await seeNo(page, /^Treat/)
+  expect([await place(), await takesFocus()]).toEqual([300, false])
+  await tap(page, 'Back')
+  await tap(page, 'Quests', 'tab')
+  await seeNo(page, /^Treat/)
+  expect([await place(), await takesFocus()]).toEqual([300, false])
+  await tap(page, 'Inventory', 'tab')
+  await see(page, /^Treat/)
+  expect([await place(), await takesFocus()]).toEqual([300, true])
+  await tap(page, 'Coupons', 'radio')
+  await expect.poll(place).toBe(0)
+})

@@ -13,8 +13,7 @@ const SCREENSHOTS_DIR = fileURLToPath(new URL('../../screenshots', import.meta.u
 
 function launch(camera: string | undefined): Promise<Browser> {
   const fakeCamera = ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${camera}`]
-  // With no graphics card Chromium emulates one, which costs far more than drawing without it.
-  return launchChromium(['--disable-gpu', ...(camera ? fakeCamera : [])])
+  return launchChromium(camera ? fakeCamera : [])
 }
 
 /**
