@@ -108,10 +108,7 @@ interface PlayerOptions {
 /** One world for the file. Each test starts at `START`, and the audit must be clean at the end. */
 export function useWorld(options?: StandInOptions) {
   const world = new World()
-  beforeAll(async () => {
-    await world.start(options)
-    await world.setClock(START)
-  })
+  beforeAll(async () => void (await world.start({ heldAt: new Date(START), ...options })))
   beforeEach(() => world.setClock(START))
   afterAll(async () => {
     await world.expectCleanAudit().finally(() => world.server.close())
