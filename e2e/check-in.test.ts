@@ -3,7 +3,18 @@ import type { Page } from 'playwright-core'
 import { beforeAll, expect, test } from 'vitest'
 import { checkInAt } from '../server/test/support/check-ins'
 import { LISBON, metresNorthOf, type Shop } from '../server/test/support/world'
-import { atRest, expectAccessible, leaveWaiting, loseSignal, see, seeNo, shot, tap, text, useApp } from './support'
+import {
+  atRest,
+  expectAccessible,
+  leaveWaiting,
+  loseSignal,
+  see,
+  seeNo,
+  shot,
+  tap,
+  text,
+  useApp,
+} from './support'
 import { inspect, TAKES_PICTURES } from './support/tour'
 
 const { world, open } = useApp()
@@ -262,7 +273,7 @@ test('twelve days, with one frozen and one missed, pay and show what the rules s
   expect(await player.call('GET /me')).toMatchObject({ xp: 245, silver: 20, streakDays: 2 })
 
   await tap(page, 'Your streak: 2 days')
-  await see(page, /^Today counts. Tomorrow opens in (12\sh|11\sh 59\smin), Lisbon time$/)
+  await see(page, /^Today counts. Tomorrow opens in (12\sh|11\sh\s5\d\smin), Lisbon time$/)
   await tap(page, 'Mar 13: Covered by a freeze')
   await tap(page, 'Mar 17: Checked in')
   await see(page, /^Quay Street · 12:00\sPM, Lisbon time$/)

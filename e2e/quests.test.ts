@@ -93,7 +93,7 @@ test('a player sees achievements waiting, claims one and looks through the four 
   await visit(player, shop)
   const page = await open(player, { path: 'quests' })
   await tap(page, '3 to claim')
-  await see(page, /^Resets at midnight, in 1[12] h/)
+  await see(page, /^Resets at midnight, in 1[12]\sh/)
   await expectAccessible(page)
   await shot(page, 'achievements')
   await tap(page, 'Claim Out the door')
