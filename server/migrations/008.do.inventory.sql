@@ -39,10 +39,12 @@ CREATE TABLE offer_claims (
 );
 
 -- What a search looks through: the item's name and its shop's.
-CREATE FUNCTION search_text_of(template uuid) RETURNS text LANGUAGE sql STABLE AS $$
-  SELECT search_form(t.name || ' ' || coalesce(m.name, ''))
-  FROM templates t LEFT JOIN merchants m ON m.id = t.merchant_id WHERE t.id = template
-$$;
+-- PL/pgSQL keeps its plan, where a SQL function that reads a table is planned again in every transaction.
+CREATE FUNCTION search_text_of(template uuid) RETURNS text LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN (SELECT search_form(t.name || ' ' || coalesce(m.name, ''))
+    FROM templates t LEFT JOIN merchants m ON m.id = t.merchant_id WHERE t.id = template);
+END $$;
 
 CREATE FUNCTION restack(holder uuid, template uuid, held_as text, change bigint, arrived boolean, latest timestamptz)
 RETURNS void LANGUAGE plpgsql AS $$

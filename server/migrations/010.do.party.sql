@@ -6,16 +6,14 @@ CREATE TABLE parties (
   created_at timestamptz NOT NULL
 );
 
--- Former members stay a while, so that a socket that has yet to leave the party's room is still kept from its events.
 CREATE TABLE party_members (
   party_id uuid NOT NULL REFERENCES parties ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users,
   -- Orders members by when they joined.
   join_id uuid NOT NULL,
-  left_at timestamptz,
   PRIMARY KEY (party_id, user_id)
 );
-CREATE UNIQUE INDEX party_members_one_party ON party_members (user_id) WHERE left_at IS NULL;
+CREATE UNIQUE INDEX party_members_one_party ON party_members (user_id);
 
 -- No foreign keys: a member's check-in writes here, and must not lock the party's row.
 CREATE TABLE feed_events (

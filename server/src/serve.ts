@@ -41,7 +41,7 @@ export async function serve({ routes, webDir, ...parts }: ServeOptions): Promise
     io.adapter(createAdapter(db.pool, { errorHandler: (err) => log.warn({ err }, 'socket relay') }))
   const services: Services = {
     ...parts,
-    realtime: new Realtime(io),
+    realtime: new Realtime(io, db.pool !== undefined),
     authenticate: authenticator(db, parts.ports.clock),
   }
   const http = httpServerFor(createApp(services, routes, webDir))

@@ -1,6 +1,5 @@
 import { DAY_MS } from '@stamp/core/rules/dates'
 import { beforeAll, describe, expect, it } from 'vitest'
-import { sql } from '../src/db/sql'
 import { sweep } from '../src/housekeeping'
 import type { Person } from '../src/stand-in/client'
 import { listen } from './support/party-socket'
@@ -227,15 +226,4 @@ describe('the socket', () => {
     expect(refused.length).toBeGreaterThanOrEqual(160)
     expect((await feedOf(ben))[0]?.reactions).toEqual([{ userId: ana.id, emoji: '🎉' }])
   })
-})
-
-it('former members are forgotten, so that telling the party costs no more as it ages', async () => {
-  const [owner, leaver] = await trio()
-  const { id } = await partyOf(owner, leaver)
-  await leaver.call('POST /party/leave')
-  await world.advance(31 * DAY_MS)
-  await sweep(world.server.services)
-  expect(await world.db.rows(sql`SELECT user_id FROM party_members WHERE party_id = ${id}`)).toEqual([
-    { userId: owner.id },
-  ])
 })

@@ -22,16 +22,21 @@ test('work of one moment shares a transaction, unless it is on the same row', as
   expect(a).not.toBe(againA)
 })
 
-test('rows are locked in the order of their ids, and the last writes go in their own order', async () => {
+test('work starts in the order of its rows, and bulk rows share a statement, at a read or at the commit', async () => {
+  const joined = (rows) =>
+    sql`INSERT INTO notes (text) SELECT string_agg(row ->> 'text', '+') FROM jsonb_array_elements(${rows}) row`
+  const [early, late] = [{ statement: joined }, { statement: joined, waitsForCommit: true }]
   await Promise.all(
-    Object.entries({ c: '2', a: '3', b: '1' }).map(([rowId, order]) =>
+    ['c', 'a', 'b'].map((rowId) =>
       world.db.sharedTransaction(rowId, async (tx) => {
-        tx.writeLast(order, note(order))
+        tx.writeRow(late, { text: `late ${rowId}` })
+        tx.writeRow(early, { text: `early ${rowId}` })
+        await Promise.resolve()
         await tx.rows(note(rowId))
       }),
     ),
   )
-  expect(await notes()).toEqual(['a', 'b', 'c', '1', '2', '3'])
+  expect(await notes()).toEqual(['early a+early b+early c', 'a', 'b', 'c', 'late a+late b+late c'])
 })
 
 test.each([

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream'
 import { createGunzip } from 'node:zlib'
 import type { Database, Transaction } from '../db/database'
 import { migrator } from '../db/migrate'
-import { identifier, joinSql, sql } from '../db/sql'
+import { identifier, sql } from '../db/sql'
 import { SetupError } from '../setup-error'
 import { batch, dataTables, header } from './format'
 
@@ -50,7 +50,7 @@ async function load(tx: Transaction, source: AsyncGenerator<unknown>): Promise<v
   const addForeignKeys = await dropForeignKeys(tx)
   for await (const record of source) {
     const { table, rows } = batch.parse(record)
-    const columns = joinSql((tables.get(table) ?? []).map(identifier), ', ')
+    const columns = identifier(...(tables.get(table) ?? []))
     await tx.rows(sql`INSERT INTO ${identifier(table)} (${columns}) OVERRIDING SYSTEM VALUE
       SELECT ${columns} FROM unnest(${rows}::text[]::${identifier(table)}[])`)
   }

@@ -1,6 +1,6 @@
 import type { ProgressNote } from '@stamp/core/contract/shapes'
 import type { Activity } from '@stamp/core/rules/activity'
-import type { Reader, Transaction, Writer } from '../db/database'
+import type { BulkWrite, Reader, Transaction, Writer } from '../db/database'
 import { sql, type Sql } from '../db/sql'
 import { newId } from '../ids'
 import type { Ports } from '../ports/index'
@@ -67,8 +67,8 @@ export class Command implements Writer {
     this.transaction.write(query)
   }
 
-  writeLast(order: string, query: Sql): void {
-    this.transaction.writeLast(order, query)
+  writeRow(write: BulkWrite, row: object): void {
+    this.transaction.writeRow(write, row)
   }
 
   async lockPlayer(id: string): Promise<Player> {

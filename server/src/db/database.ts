@@ -1,6 +1,6 @@
 import { remembered } from '@stamp/core/rules/remembered'
 import type pg from 'pg'
-import { compile, type Sql, type Statement } from './sql'
+import { compile, identifier, json, sql, type Json, type Sql, type Statement } from './sql'
 
 /** Rows come back in camelCase, with times as ISO strings, dates as `YYYY-MM-DD` and int8 as numbers. */
 export interface Reader {
@@ -11,6 +11,21 @@ export interface Reader {
 export interface Writer extends Reader {
   /** Queues a write. It travels with the next read or with the commit, so it costs no round trip. */
   write(query: Sql): void
+}
+
+/** One statement that writes any number of rows, given as a JSON array. Its place among other writes must not matter. */
+export interface BulkWrite {
+  statement: (rows: Json) => Sql
+  /** For rows that many players write, so that they are locked only during the commit. No read sees them before. */
+  waitsForCommit?: boolean
+}
+
+export function bulkInsert(table: string, columnNames: string[]): BulkWrite {
+  const [name, columns] = [identifier(table), identifier(...columnNames)]
+  return {
+    statement: (rows) =>
+      sql`INSERT INTO ${name} (${columns}) SELECT ${columns} FROM jsonb_populate_recordset(NULL::${name}, ${rows})`,
+  }
 }
 
 type Work<Result> = (tx: Transaction) => Promise<Result>
@@ -61,7 +76,7 @@ export function readerOver(run: Connection['run']): Reader {
 
 export class Transaction implements Writer {
   private readonly queued: Sql[] = []
-  private readonly last: { order: string; query: Sql }[] = []
+  private readonly bulk = new Map<BulkWrite, object[]>()
   private ended = false
 
   constructor(private readonly connection: Connection) {}
@@ -70,12 +85,15 @@ export class Transaction implements Writer {
     this.queued.push(query)
   }
 
-  /** For rows that many players write: they are locked only at the commit, and always in this order. */
-  writeLast(order: string, query: Sql): void {
-    this.last.push({ order, query })
+  /** Like `write`, but all rows queued for one `BulkWrite` travel as one statement. */
+  writeRow(write: BulkWrite, row: object): void {
+    const rows = this.bulk.get(write)
+    if (rows) rows.push(row)
+    else this.bulk.set(write, [row])
   }
 
   async rows<Row>(query: Sql): Promise<Row[]> {
+    this.queueBulk(false)
     return toRows(await this.send(query))
   }
 
@@ -89,14 +107,22 @@ export class Transaction implements Writer {
 
   /** Sends all that is still queued, and with it the statement, if any, that closes the transaction. */
   async sendAllWrites(...closing: Sql[]): Promise<void> {
-    this.last.sort((one, other) => Number(one.order > other.order) - Number(one.order < other.order))
-    for (const { query } of this.last.splice(0)) this.write(query)
+    this.queueBulk(false)
+    this.queueBulk(true)
     await this.send(...closing)
   }
 
   /** After this, a straggling read cannot reach a connection that another transaction now holds. */
   end(): void {
     this.ended = true
+  }
+
+  private queueBulk(isCommitting: boolean): void {
+    for (const [write, rows] of this.bulk) {
+      if (write.waitsForCommit && !isCommitting) continue
+      this.write(write.statement(json(rows)))
+      this.bulk.delete(write)
+    }
   }
 
   private send(...queries: Sql[]): Promise<ArrayResult> {

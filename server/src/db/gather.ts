@@ -5,9 +5,13 @@ import DataLoader from 'dataloader'
  * therefore works one request at a time, and a busy one does more with each round trip.
  */
 export function gathering<Question, Answer>(
-  answer: (questions: readonly Question[]) => Promise<Answer[]>,
+  answer: (questions: readonly Question[]) => Promise<Answer>[],
   most: number,
 ): (question: Question) => Promise<Answer> {
-  const loader = new DataLoader(answer, { cache: false, maxBatchSize: most, batchScheduleFn: setImmediate })
-  return (question) => loader.load(question)
+  const loader = new DataLoader((questions: readonly Question[]) => Promise.resolve(answer(questions)), {
+    cache: false,
+    maxBatchSize: most,
+    batchScheduleFn: setImmediate,
+  })
+  return async (question) => loader.load(question)
 }

@@ -3,7 +3,7 @@ import { isOutage } from './errors'
 import { gathering } from './gather'
 
 /** More would leave the other connections, and so the database's other cores, idle. */
-const MOST_SHARING = 4
+const MOST_SHARING = 8
 
 interface Job {
   rowId: string
@@ -30,7 +30,7 @@ export function sharing(transaction: Database['transaction']): SharedTransaction
     })
   }
 
-  const join = gathering((jobs: readonly Job[]) => Promise.resolve(start(jobs)), MOST_SHARING)
+  const join = gathering(start, MOST_SHARING)
   return <Result>(rowId: string, work: (tx: Transaction) => Promise<Result>) =>
-    join({ rowId, work }) as Promise<unknown> as Promise<Result>
+    join({ rowId, work }) as Promise<Result>
 }

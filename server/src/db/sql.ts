@@ -39,8 +39,9 @@ const columnName = remembered((field: string) =>
   field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
 )
 
-export function identifier(name: string): Sql {
-  return new Sql([`"${name.replaceAll('"', '""')}"`], [])
+/** Several names make a list. */
+export function identifier(...names: string[]): Sql {
+  return new Sql([names.map((name) => `"${name.replaceAll('"', '""')}"`).join(', ')], [])
 }
 
 type Fields = Record<string, SqlValue | undefined>
@@ -62,7 +63,7 @@ export function insertRows(table: string, rows: readonly Record<string, SqlValue
   const [first] = rows
   if (first && rows.length === 1) return insertRow(table, first)
   const names = Object.keys(first ?? {}).map(columnName)
-  const columns = joinSql(names.map(identifier), ', ')
+  const columns = identifier(...names)
   const records = rows.map((row) =>
     Object.fromEntries(Object.entries(row).map(([field, value]) => [columnName(field), value])),
   )

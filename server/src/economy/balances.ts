@@ -1,10 +1,13 @@
+import { isoTime } from '@stamp/core/rules/dates'
 import type { Balance } from '@stamp/core/rules/ledger'
 import { rankForXp } from '@stamp/core/rules/ranks'
 import type { Command } from '../command/command'
 import type { Player } from '../command/player'
-import { sql } from '../db/sql'
+import { bulkInsert } from '../db/database'
 import { refuse } from '../refusal'
 import type { Cause } from './ledger'
+
+const ENTRIES = bulkInsert('ledger', ['command_id', 'at', 'user_id', 'asset', 'amount', 'reason'])
 
 /** Adds to a balance, or takes from it with no check, as a refund does. */
 export function adjustBalance(
@@ -17,8 +20,15 @@ export function adjustBalance(
   if (amount === 0) return
   const rankBefore = rankForXp(player.xp)
   player[balance] += amount
-  tx.write(sql`INSERT INTO ledger (command_id, at, user_id, asset, amount, reason)
-    VALUES (${tx.id}, ${tx.now}, ${player.id}, ${balance}, ${amount}, ${cause.reason})`)
+  const at = isoTime(tx.now.getTime())
+  tx.writeRow(ENTRIES, {
+    command_id: tx.id,
+    at,
+    user_id: player.id,
+    asset: balance,
+    amount,
+    reason: cause.reason,
+  })
   const rankIndex = rankForXp(player.xp)
   if (rankIndex > rankBefore) tx.report(player, { kind: 'ranked-up', rankIndex })
 }

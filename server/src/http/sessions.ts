@@ -23,14 +23,16 @@ type Session = UserCaller & { status: string }
 function liveSessions(tokenHashes: readonly string[], now: Date): Sql {
   return sql`
     WITH live AS (
-      SELECT s.* FROM unnest((SELECT ${tokenHashes}::text[])) token_hash JOIN sessions s USING (token_hash)
-      WHERE last_used_at > ${laterBy(now, -SIGN_IN.sessionIdleMs)}),
+      SELECT s.*, u.* FROM unnest((SELECT ${tokenHashes}::text[])) wanted,
+        LATERAL (SELECT * FROM sessions WHERE token_hash = wanted LIMIT 1) s,
+        LATERAL (SELECT roles, merchant_id, status FROM users WHERE id = s.user_id LIMIT 1) u
+      WHERE last_used_at > ${laterBy(now, -SIGN_IN.sessionIdleMs)} AND status <> 'deleted'),
     renewed AS (
-      UPDATE sessions SET last_used_at = ${now} WHERE token_hash IN (
-        SELECT token_hash FROM live JOIN sessions s USING (token_hash)
-        WHERE live.last_used_at < ${laterBy(now, -HOUR_MS)} FOR UPDATE OF s SKIP LOCKED))
-    SELECT 'user' AS kind, s.user_id, s.token_hash, u.roles, u.merchant_id, u.status
-    FROM live s JOIN users u ON u.id = s.user_id WHERE u.status <> 'deleted'`
+      UPDATE sessions SET last_used_at = ${now} WHERE ctid = ANY(ARRAY(
+        SELECT s.ctid FROM live,
+          LATERAL (SELECT ctid FROM sessions WHERE token_hash = live.token_hash FOR UPDATE SKIP LOCKED) s
+        WHERE last_used_at < ${laterBy(now, -HOUR_MS)})))
+    SELECT 'user' AS kind, user_id, token_hash, roles, merchant_id, status FROM live`
 }
 
 /** Requests that arrive together have their sessions read together. */
@@ -38,8 +40,8 @@ export function sessionFinder(
   db: Reader,
   clock: () => Date,
 ): (tokenHash: string) => Promise<Session | undefined> {
-  return gathering(async (tokenHashes: readonly string[]) => {
-    const sessions = await db.rows<Session>(liveSessions(tokenHashes, clock()))
-    return tokenHashes.map((wanted) => sessions.find(({ tokenHash }) => tokenHash === wanted))
+  return gathering((tokenHashes: readonly string[]) => {
+    const found = db.rows<Session>(liveSessions(tokenHashes, clock()))
+    return tokenHashes.map(async (wanted) => (await found).find(({ tokenHash }) => tokenHash === wanted))
   }, MOST_AT_ONCE)
 }

@@ -1,21 +1,20 @@
 import type { ProgressNote } from '@stamp/core/contract/shapes'
 import { countActivity, type Crossing } from '@stamp/core/rules/achievements/progress'
 import type { Activity } from '@stamp/core/rules/activity'
+import { isoTime } from '@stamp/core/rules/dates'
 import type { Command } from '../../command/command'
 import type { Player } from '../../command/player'
+import type { BulkWrite } from '../../db/database'
 import { sql } from '../../db/sql'
 import { refuse } from '../../refusal'
 
-function recordCompletions(tx: Command, player: Player, reached: Crossing[]): void {
-  const ids = reached.map(({ achievement }) => achievement.id)
-  const rounds = reached.map(({ roundKey }) => roundKey)
-  tx.write(sql`
+const COMPLETIONS: BulkWrite = {
+  statement: (rows) => sql`
     INSERT INTO achievement_progress AS p (user_id, achievement_id, round, completed_at)
-    SELECT ${player.id}::uuid, id, round, ${tx.now}::timestamptz
-    FROM unnest(${ids}::text[], ${rounds}::text[]) AS reached (id, round)
+    SELECT * FROM jsonb_to_recordset(${rows}) AS reached (user_id uuid, id text, round text, at timestamptz)
     ON CONFLICT (user_id, achievement_id) DO UPDATE
     SET completions = p.completions + 1, round = excluded.round, completed_at = excluded.completed_at
-    WHERE p.round IS DISTINCT FROM excluded.round`)
+    WHERE p.round IS DISTINCT FROM excluded.round`,
 }
 
 async function takeBackCompletions(tx: Command, player: Player, lost: Crossing[]): Promise<void> {
@@ -40,7 +39,10 @@ export async function followActivity(
     crossings.push(...countActivity(player, activity, tx.now))
   }
   if (lost.length > 0) await takeBackCompletions(tx, player, lost)
-  if (reached.length > 0) recordCompletions(tx, player, reached)
+  const at = isoTime(tx.now.getTime())
+  for (const { achievement, roundKey } of reached) {
+    tx.writeRow(COMPLETIONS, { user_id: player.id, id: achievement.id, round: roundKey, at })
+  }
   return reached.map(({ achievement: { id, names, goal } }) => ({
     kind: 'achievement',
     id,

@@ -1,11 +1,13 @@
 import type { CheckInResult, Pin } from '@stamp/core/contract/check-in'
 import type { ParsedInputOf } from '@stamp/core/contract/index'
 import { decideCheckIn, type AcceptedCheckIn, type Place } from '@stamp/core/rules/check-in'
+import { isoTime } from '@stamp/core/rules/dates'
 import { standingAt } from '@stamp/core/rules/standing'
 import { wallClock } from '@stamp/core/rules/zones'
 import type { Command } from '../../command/command'
 import type { Player } from '../../command/player'
-import { json, sql } from '../../db/sql'
+import { bulkInsert } from '../../db/database'
+import { sql } from '../../db/sql'
 import { adjustBalance } from '../../economy/balances'
 import { payReward } from '../../economy/issue'
 import { platformTemplate } from '../../economy/platform'
@@ -14,6 +16,18 @@ import { Refusal } from '../../refusal'
 import { openBranch } from './pins'
 
 type Branch = Place & Pick<Pin, 'merchantId' | 'merchantName'>
+
+const CHECK_INS = bulkInsert('check_ins', [
+  'id',
+  'user_id',
+  'branch_id',
+  'merchant_id',
+  'day',
+  'at',
+  'xp_awarded',
+  'streak_days',
+  'covered',
+])
 
 async function record(
   tx: Command,
@@ -26,10 +40,17 @@ async function record(
   const { id: branchId, merchantId, merchantName } = branch
 
   Object.assign(player, accepted.changes)
-  tx.write(sql`
-    INSERT INTO check_ins (id, user_id, branch_id, merchant_id, day, at, xp_awarded, streak_days, covered)
-    VALUES (${tx.id}, ${player.id}, ${branchId}, ${merchantId}, ${day}, ${tx.now}, ${xp}, ${streakDays},
-      ${json(covered)})`)
+  tx.writeRow(CHECK_INS, {
+    id: tx.id,
+    user_id: player.id,
+    branch_id: branchId,
+    merchant_id: merchantId,
+    day,
+    at: isoTime(tx.now.getTime()),
+    xp_awarded: xp,
+    streak_days: streakDays,
+    covered,
+  })
   const clock = wallClock(tx.now, branch.timeZone)
   tx.report(player, {
     kind: 'checked-in',

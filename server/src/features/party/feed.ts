@@ -43,14 +43,14 @@ function storyOf(activity: Activity): Story | null {
 }
 
 /**
- * The rooms of those who must not hear of something that names these users: anyone behind a block, suspended or
- * gone. Asking the database makes this hold even while another server has yet to take a socket out of the room.
+ * The rooms of the members who may hear of something that names these users: none suspended or behind a block.
+ * Asking the database makes this hold whatever sockets another server still has, or will have, in the party's room.
  */
-async function roomsShutOut(tx: Command, partyId: string, named: string[]): Promise<string[]> {
+async function audienceFor(tx: Command, partyId: string, named: string[]): Promise<string[]> {
   const users = await tx.rows<{ id: string }>(sql`
     SELECT u.id FROM party_members p JOIN users u ON u.id = p.user_id
-    WHERE p.party_id = ${partyId} AND (p.left_at IS NOT NULL OR u.status <> 'active' OR EXISTS (
-      SELECT FROM unnest(${named}::uuid[]) named_id WHERE NOT ${notBlocked(sql`u.id`, sql`named_id`)}))`)
+    WHERE p.party_id = ${partyId} AND u.status = 'active' AND NOT EXISTS (
+      SELECT FROM unnest(${named}::uuid[]) named_id WHERE NOT ${notBlocked(sql`u.id`, sql`named_id`)})`)
   return users.map((user) => userRoom(user.id))
 }
 
@@ -59,7 +59,7 @@ export async function postToFeed(tx: Command, player: Player, activities: Activi
   if (partyId === null) return
   const stories = activities.flatMap((activity) => (activity.undoes ? [] : (storyOf(activity) ?? [])))
   if (stories.length === 0) return
-  const shutOut = await roomsShutOut(tx, partyId, [
+  const audience = await audienceFor(tx, partyId, [
     userId,
     ...stories.flatMap((story) => story.toUserId ?? []),
   ])
@@ -69,7 +69,9 @@ export async function postToFeed(tx: Command, player: Player, activities: Activi
     // A gift's receiver is already locked, so this reads nothing.
     const toHandle = toUserId ? (await tx.lockPlayer(toUserId)).handle : null
     const event = shownEvent.parse({ ...row, payload, handle, toHandle, reactions: [] })
-    tx.afterCommit(({ io }) => io.to(partyRoom(partyId)).except(shutOut).emit('feed:new', event))
+    tx.afterCommit((realtime) =>
+      realtime.tell({ rooms: [partyRoom(partyId)], audience, message: ['feed:new', event] }),
+    )
   }
 }
 
@@ -105,8 +107,12 @@ export async function react(tx: Command, userId: string, { eventId, emoji }: Rea
   tx.write(sql`${insertRow('feed_reactions', { eventId, userId, emoji })}
     ON CONFLICT (event_id, user_id) DO UPDATE SET emoji = excluded.emoji`)
   if (!event.reactedBefore) tx.report(player, { kind: 'reacted' })
-  const shutOut = await roomsShutOut(tx, event.partyId, [userId, ...event.named])
-  tx.afterCommit(({ io }) =>
-    io.to(partyRoom(event.partyId)).except(shutOut).emit('feed:reaction', { eventId, userId, emoji }),
+  const audience = await audienceFor(tx, event.partyId, [userId, ...event.named])
+  tx.afterCommit((realtime) =>
+    realtime.tell({
+      rooms: [partyRoom(event.partyId)],
+      audience,
+      message: ['feed:reaction', { eventId, userId, emoji }],
+    }),
   )
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, laterBy } from '@stamp/core/rules/dates'
+import { laterBy } from '@stamp/core/rules/dates'
 import { PARTY } from '@stamp/core/rules/party'
 import { sql } from '../../db/sql'
 import type { Feature } from '../../http/feature'
@@ -6,9 +6,6 @@ import { postToFeed, react, readFeed } from './feed'
 import { gift, recipients } from './gifts'
 import { create, handOver, join, leaveParty, readParty } from './members'
 import { REACTION_LIMIT, servePartySocket } from './socket'
-
-/** Far longer than a socket could linger in the room of a party that its player has left. */
-const FORMER_MEMBERS_KEPT_MS = 30 * DAY_MS
 
 export const party: Feature = {
   handlers: {
@@ -43,14 +40,13 @@ export const party: Feature = {
   },
   async sweep({ db }, now) {
     await db.rows(sql`DELETE FROM feed_events WHERE at < ${laterBy(now, -PARTY.feedKeptMs)}`)
-    await db.rows(sql`DELETE FROM party_members WHERE left_at < ${laterBy(now, -FORMER_MEMBERS_KEPT_MS)}`)
   },
   audit: {
     "A player's party differs from their membership": sql`
-      SELECT u.id FROM users u LEFT JOIN party_members p ON p.user_id = u.id AND p.left_at IS NULL
+      SELECT u.id FROM users u LEFT JOIN party_members p ON p.user_id = u.id
       WHERE u.party_id IS DISTINCT FROM p.party_id`,
     'A party is over its size, or its owner is not a member': sql`
-      SELECT party.id FROM parties party LEFT JOIN party_members p ON p.party_id = party.id AND p.left_at IS NULL
+      SELECT party.id FROM parties party LEFT JOIN party_members p ON p.party_id = party.id
       GROUP BY party.id
       HAVING count(p.user_id) > ${PARTY.maxMembers} OR bool_or(p.user_id = party.owner_id) IS NOT TRUE`,
   },

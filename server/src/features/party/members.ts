@@ -16,7 +16,7 @@ export const partyRoom = (partyId: string): string => `party:${partyId}`
 
 /** An expression for the id of a user's party, or null. */
 export function partyIdOf(userId: string): Sql {
-  return sql`(SELECT party_id FROM party_members WHERE user_id = ${userId} AND left_at IS NULL)`
+  return sql`(SELECT party_id FROM party_members WHERE user_id = ${userId})`
 }
 
 /** The viewer's party, without the members whom the viewer may not see. */
@@ -28,7 +28,7 @@ export async function readParty(db: Reader, viewerId: string): Promise<Party | n
     db.rows<{ id: string; handle: string; xp: number; visible: boolean }>(sql`
       SELECT u.id, u.handle, u.xp, u.status = 'active' AND ${notBlocked(viewerId, sql`u.id`)} AS visible
       FROM party_members p JOIN users u ON u.id = p.user_id
-      WHERE p.party_id = ${partyIdOf(viewerId)} AND p.left_at IS NULL ORDER BY p.join_id`),
+      WHERE p.party_id = ${partyIdOf(viewerId)} ORDER BY p.join_id`),
   ])
   if (!party) return null
   const members = everyone
@@ -55,7 +55,7 @@ function lockParty(tx: Command, matching: Sql): Promise<{ id: string; ownerId: s
 async function memberIdsOf(tx: Command, partyId: string): Promise<string[]> {
   const members = await tx.rows<{ id: string }>(sql`
     SELECT u.id FROM party_members p JOIN users u ON u.id = p.user_id
-    WHERE p.party_id = ${partyId} AND p.left_at IS NULL ORDER BY u.status <> 'active', p.join_id`)
+    WHERE p.party_id = ${partyId} ORDER BY u.status <> 'active', p.join_id`)
   return members.map((member) => member.id)
 }
 
@@ -65,8 +65,7 @@ function tellMembers(tx: Command, memberIds: string[]): void {
 
 function admit(tx: Command, player: Player, partyId: string): Promise<Party> {
   player.partyId = partyId
-  tx.write(sql`${insertRow('party_members', { partyId, userId: player.id, joinId: newId() })}
-    ON CONFLICT (party_id, user_id) DO UPDATE SET join_id = excluded.join_id, left_at = NULL`)
+  tx.write(insertRow('party_members', { partyId, userId: player.id, joinId: newId() }))
   tx.afterCommit(({ io }) => io.in(userRoom(player.id)).socketsJoin(partyRoom(partyId)))
   tx.report(player, { kind: 'joined-party' })
   return requireParty(tx, player)
@@ -101,7 +100,7 @@ export const join: Handler<'POST /parties/join'> = ({ command, caller, input }) 
 export async function leaveParty(tx: Command, player: Player): Promise<void> {
   const party = (await lockParty(tx, sql`id = ${player.partyId}`)) ?? refuse('no-party')
   player.partyId = null
-  tx.write(sql`UPDATE party_members SET left_at = ${tx.now} WHERE user_id = ${player.id} AND left_at IS NULL`)
+  tx.write(sql`DELETE FROM party_members WHERE user_id = ${player.id}`)
   const remaining = await memberIdsOf(tx, party.id)
   const [heir] = remaining
   if (!heir) tx.write(sql`DELETE FROM parties WHERE id = ${party.id}`)
