@@ -1,5 +1,6 @@
 import type { z } from 'zod'
 import { refuse } from '../refusal'
+import { sql, type Sql } from './sql'
 
 export interface Page<Row> {
   items: Row[]
@@ -12,6 +13,11 @@ export function toPage<Row>(rows: Row[], limit: number, sortKey: (row: Row) => u
   const last = items.at(-1)
   if (rows.length <= limit || last === undefined) return { items }
   return { items, next: Buffer.from(JSON.stringify(sortKey(last))).toString('base64url') }
+}
+
+/** For a page with many joins. Seeing the number, PostgreSQL would plan on every call, at more cost than it saves. */
+export function plannedOnceLimit(limit: number): Sql {
+  return sql`LIMIT (SELECT ${limit + 1}::int)`
 }
 
 /** The sort key that `toPage` wrote, or undefined on the first page. */

@@ -1,7 +1,7 @@
 import { id } from '@stamp/core/contract/fields'
 import type { Notice } from '@stamp/core/contract/inbox'
 import type { ItemSummary } from '@stamp/core/contract/shapes'
-import { readCursor, toPage } from '../../db/paging'
+import { plannedOnceLimit, readCursor, toPage } from '../../db/paging'
 import { NO_SQL, sql, type Sql } from '../../db/sql'
 import { notBlocked } from '../../db/visibility'
 import { ITEM_SUMMARY_COLUMNS } from '../../economy/templates'
@@ -18,7 +18,7 @@ export const listNotices: Handler<'GET /inbox'> = async ({ db, caller, input }) 
     FROM notices n JOIN templates t ON t.id = n.template_id LEFT JOIN merchants m ON m.id = t.merchant_id
       LEFT JOIN users u ON u.id = n.from_user_id AND u.status = 'active'
     WHERE ${shownTo(caller.userId)} ${before ? sql`AND n.id < ${before}` : NO_SQL}
-    ORDER BY n.id DESC LIMIT ${input.limit + 1}`)
+    ORDER BY n.id DESC ${plannedOnceLimit(input.limit)}`)
   return toPage(
     rows.map((row) => ({ ...row, item: row })),
     input.limit,

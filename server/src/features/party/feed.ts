@@ -4,7 +4,7 @@ import type { Activity } from '@stamp/core/rules/activity'
 import { z } from 'zod'
 import type { Command } from '../../command/command'
 import type { Player } from '../../command/player'
-import { readCursor, toPage } from '../../db/paging'
+import { plannedOnceLimit, readCursor, toPage } from '../../db/paging'
 import { insertRow, json, NO_SQL, sql, type Sql } from '../../db/sql'
 import { notBlocked } from '../../db/visibility'
 import type { Handler } from '../../http/feature'
@@ -91,7 +91,7 @@ export const readFeed: Handler<'GET /party/feed'> = async ({ db, caller, input }
       WHERE f.event_id = e.id AND f.emoji IS NOT NULL AND reactor.status = 'active'
         AND ${notBlocked(caller.userId, sql`f.user_id`)}) AS reactions
     FROM ${eventsSeenBy(caller.userId)} ${before ? sql`AND e.id < ${before}` : NO_SQL}
-    ORDER BY e.id DESC LIMIT ${input.limit + 1}`)
+    ORDER BY e.id DESC ${plannedOnceLimit(input.limit)}`)
   return toPage(events, input.limit, (event) => event.id)
 }
 
