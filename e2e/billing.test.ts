@@ -13,7 +13,9 @@ test('gold rises by 350 only after the server confirms, and a refund takes it ba
   const page = await open(buyer, { path: 'gold' })
   let release = () => {}
   const released = new Promise<void>((resolve) => (release = resolve))
-  await page.route(VERIFY, (route) => Promise.all([leaveWaiting(route), released]).then(() => route.continue()))
+  await page.route(VERIFY, (route) =>
+    Promise.all([leaveWaiting(route), released]).then(() => route.continue()),
+  )
   await see(page, '3,000 gold')
   await shot(page, 'gold-store')
   await expectAccessible(page)

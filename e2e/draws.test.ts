@@ -71,9 +71,7 @@ test('a box whose reveal was cut short shows its prize at the next launch, once'
   await see(relaunched, 'Your prize from Friday box')
   await see(relaunched, 'A year of coffee')
   await shot(relaunched, 'box-prize')
-  await expect
-    .poll(async () => (await player.call('GET /draws/unseen')).items)
-    .toEqual([])
+  await expect.poll(async () => (await player.call('GET /draws/unseen')).items).toEqual([])
   await tap(relaunched, 'See it in my inventory')
   await seeNo(relaunched, 'Your prize from Friday box')
   await relaunched.waitForURL(/item/)

@@ -87,11 +87,12 @@ test('after a dropped socket, the app reconnects and reads what it missed', asyn
   const { inviteCode } = await partyOf(watcher)
   const sockets: WebSocketRoute[] = []
   let isDown = false
-  const prepare = (page: Page) => page.routeWebSocket(/socket\.io/, (socket) => {
-    if (isDown) return socket.close()
-    sockets.push(socket)
-    socket.connectToServer()
-  })
+  const prepare = (page: Page) =>
+    page.routeWebSocket(/socket\.io/, (socket) => {
+      if (isDown) return socket.close()
+      sockets.push(socket)
+      socket.connectToServer()
+    })
   const page = await open(watcher, { path: 'party', prepare })
   await see(page, `${watcher.handle} joined the party`)
   await expect.poll(() => sockets.length).toBeGreaterThan(0)

@@ -1,6 +1,18 @@
 import { expect, test } from 'vitest'
 import { partyOf } from '../server/test/support/players'
-import { atRest, expectAccessible, fill, leaveWaiting, see, seeNo, shot, tap, toast, type, useApp } from './support'
+import {
+  atRest,
+  expectAccessible,
+  fill,
+  leaveWaiting,
+  see,
+  seeNo,
+  shot,
+  tap,
+  toast,
+  type,
+  useApp,
+} from './support'
 
 const { world, open } = useApp()
 
@@ -24,9 +36,7 @@ test('the profile leads to all eleven ranks and to each balance’s history', as
   await see(page, '+1')
   await shot(page, 'history')
   await page.mouse.move(200, 500)
-  await expect
-    .poll(async () => (await page.mouse.wheel(0, 2000), page.getByText('+120').count()))
-    .toBe(1)
+  await expect.poll(async () => (await page.mouse.wheel(0, 2000), page.getByText('+120').count())).toBe(1)
   await tap(page, 'Silver', 'tab')
   await see(page, '+1,240')
 })

@@ -2,7 +2,19 @@ import { gzipSync } from 'node:zlib'
 import type { Page } from 'playwright-core'
 import { expect, test } from 'vitest'
 import { signIn } from '../server/src/stand-in/client'
-import { atRest, expectAccessible, fill, leaveWaiting, loseSignal, see, shot, tap, toast, type, useApp } from './support'
+import {
+  atRest,
+  expectAccessible,
+  fill,
+  leaveWaiting,
+  loseSignal,
+  see,
+  shot,
+  tap,
+  toast,
+  type,
+  useApp,
+} from './support'
 
 const { world, open } = useApp()
 

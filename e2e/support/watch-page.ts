@@ -35,7 +35,7 @@ export function watchPage(): void {
     async atRest() {
       const deadline = now() + PATIENCE_MS
       // An answer is drawn in the next frame, and what is drawn may ask for more.
-      for (let quietFrames = 0; quietFrames < 2; ) {
+      for (let quietFrames = 0; quietFrames < 2;) {
         if (now() > deadline) throw new Error(`Still waiting for ${JSON.stringify([...awaited])}`)
         const [wasQuiet, sentBefore] = [awaited.size === 0, sent]
         await new Promise((drawn) => onFrame(() => onIdle(drawn, { timeout: 250 })))

@@ -116,4 +116,3 @@ test('deleting an account voids its coupons, listed or not', async () => {
     ).toBeGreaterThanOrEqual(400)
   }
 })
-

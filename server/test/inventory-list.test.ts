@@ -22,8 +22,7 @@ test('stacks like items type by type, and pages through every order without a ga
     gacha: { gachaPool, stampCost: 1 },
     consumable: { effect: 'double-xp' },
   }
-  for (const type of [...ITEM_TYPES].reverse())
-    await world.give(player, await shop.mint(type, fields[type]))
+  for (const type of [...ITEM_TYPES].reverse()) await world.give(player, await shop.mint(type, fields[type]))
   for (const [name, rarity, validDays] of [
     ['Zinc', 'epic', 9],
     ['Ámbar', 'rare', 30],
@@ -121,9 +120,7 @@ test('expired units leave their stack at the instant, with or without the sweep'
   for (const step of [() => undefined, sweep]) {
     await step()
     expect((await player.call('GET /inventory')).items).toMatchObject([{ id: later[0], count: 6 }])
-    expect((await player.call('GET /inventory/past')).items).toMatchObject([
-      { id: early, state: 'expired' },
-    ])
+    expect((await player.call('GET /inventory/past')).items).toMatchObject([{ id: early, state: 'expired' }])
     expect(await player.call('GET /items/:id', { id: early })).not.toHaveProperty('code')
   }
   expect((await holdingOf(world, early)).state).toBe('expired')
@@ -146,4 +143,3 @@ test('a stack is new until seen, again when a unit joins it, and not for being l
   await world.give(player, coupon)
   expect(await marks()).toContain(true)
 })
-

@@ -22,9 +22,11 @@ test('an offer is free once per player after a check-in there, even if they give
   expect(await statuses()).toEqual(['needs-check-in', 'needs-check-in'])
   expect(await claim(player, offer)).toBe('offer-needs-check-in')
   await checkInAt(shop, player)
-  expect([await claim(player, offer), await claim(player, pass), await claim(player, shop.reward)]).toEqual(
-    ['ok', 'ok', 'offer-ended'],
-  )
+  expect([await claim(player, offer), await claim(player, pass), await claim(player, shop.reward)]).toEqual([
+    'ok',
+    'ok',
+    'offer-ended',
+  ])
 
   await partyOf(player, mate)
   const [coupon] = (await player.call('GET /inventory', { type: 'coupon' })).items
@@ -42,4 +44,3 @@ test('a spent quota pauses offers without naming the plan, and a blocked shop of
   await block(world, player, shop.merchantId)
   expect(await claim(player, offer)).toBe('not-found')
 })
-

@@ -46,8 +46,8 @@ export function List<Item>({
   const isOpening = useDeferredValue(false, true) && items.length > 0
   const list = useRef<FlashListRef<Item>>(null)
   useLayoutEffect(() => {
- if (selection !== undefined) list.current?.scrollToTop({ animated: false })
-}, [selection])
+    if (selection !== undefined) list.current?.scrollToTop({ animated: false })
+  }, [selection])
   return (
     <View style={styles.list}>
       <FlashList
@@ -66,7 +66,9 @@ export function List<Item>({
           </View>
         }
         ListEmptyComponent={
-          <View>{read.data === undefined ? <Unloaded read={read} /> : !read.hasMore && !isOpening && empty}</View>
+          <View>
+            {read.data === undefined ? <Unloaded read={read} /> : !read.hasMore && !isOpening && empty}
+          </View>
         }
         ListFooterComponent={read.hasMore && !read.error ? <Spinner /> : null}
         onEndReached={isOpening ? undefined : read.loadMore}

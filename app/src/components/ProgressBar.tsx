@@ -10,7 +10,12 @@ interface ProgressBarProps {
   tone?: Tone
 }
 
-export const ProgressBar = memo(function ProgressBar({ value, goal, label, tone = 'accent' }: ProgressBarProps): ReactElement {
+export const ProgressBar = memo(function ProgressBar({
+  value,
+  goal,
+  label,
+  tone = 'accent',
+}: ProgressBarProps): ReactElement {
   const theme = useTheme()
   const reached = Math.min(value, goal)
   return (

@@ -31,7 +31,13 @@ const SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
 /** A heading longer than this, such as a name that a shop wrote, is set smaller. */
 const LONGEST_HEADING = 32
 
-export const Text = memo(function Text({ variant = 'body', tone, center, style, ...rest }: TextProps): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  center,
+  style,
+  ...rest
+}: TextProps): ReactElement {
   const theme = useTheme()
   const level = HEADING_LEVELS[variant]
   const color = useTones()[tone ?? (variant === 'caption' ? 'muted' : 'text')]

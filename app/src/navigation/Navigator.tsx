@@ -29,11 +29,16 @@ const STACK_ROUTES = ROUTES.filter(({ name }) => !isTab(name))
 function Tabs(): ReactElement {
   return (
     <InTabsContext value>
-<View id="tabs" style={styles.fill}><Tab.Navigator tabBar={({ state }) => <TabBar current={state.index} />} screenOptions={{ headerShown: false }}>
-        {TAB_ROUTES.map((route) => (
-          <Tab.Screen key={route.name} {...route} />
-        ))}
-      </Tab.Navigator></View>
+      <View id="tabs" style={styles.fill}>
+        <Tab.Navigator
+          tabBar={({ state }) => <TabBar current={state.index} />}
+          screenOptions={{ headerShown: false }}
+        >
+          {TAB_ROUTES.map((route) => (
+            <Tab.Screen key={route.name} {...route} />
+          ))}
+        </Tab.Navigator>
+      </View>
     </InTabsContext>
   )
 }
@@ -57,12 +62,14 @@ export const Navigator = memo(function Navigator({ onReady }: { onReady: () => v
         onReady()
       }}
     >
-<View id="stack" style={styles.fill}><Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {STACK_ROUTES.map((route) => (
-          <Stack.Screen key={route.name} {...route} />
-        ))}
-      </Stack.Navigator></View>
+      <View id="stack" style={styles.fill}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {STACK_ROUTES.map((route) => (
+            <Stack.Screen key={route.name} {...route} />
+          ))}
+        </Stack.Navigator>
+      </View>
       {ready && OVERLAYS.map((overlay, index) => createElement(overlay(), { key: `${index} ${language}` }))}
     </NavigationContainer>
   )

@@ -22,10 +22,15 @@ export function framed(entry: ScreenEntry<object> & { name: string }): (props: R
     const hasAnswered = useDeferredValue(true, !isTab(entry.name))
     // A link opens its screen over the map, which can wait until it is uncovered.
     const isBuilt = hasAnswered && shownMe !== null
-    const screen = useMemo(() => isBuilt && createElement(entry.screen(), route.params), [isBuilt, route.params])
+    const screen = useMemo(
+      () => isBuilt && createElement(entry.screen(), route.params),
+      [isBuilt, route.params],
+    )
     return (
       <Focus value={focused}>
-        <MeContext value={shownMe}><ErrorBoundary key={language}>{screen}</ErrorBoundary></MeContext>
+        <MeContext value={shownMe}>
+          <ErrorBoundary key={language}>{screen}</ErrorBoundary>
+        </MeContext>
       </Focus>
     )
   }

@@ -57,8 +57,9 @@ function send(route: WriteKey, input: object, { picture, sameAs }: ActionOptions
     if (outcome.ok || !isUnanswered(outcome)) attempts.delete(name)
     // A refusal often means that the screen was out of date, and a timeout may hide a success.
     if (outcome.ok || outcome.code !== 'offline') {
- for (const action of CHANGES_ONLY[route]?.map((read) => routeWentStale(read)) ?? [wentStale()]) store.dispatch(action)
-}
+      for (const action of CHANGES_ONLY[route]?.map((read) => routeWentStale(read)) ?? [wentStale()])
+        store.dispatch(action)
+    }
     return outcome
   }))
 }

@@ -69,4 +69,5 @@ export const statusSlice = createSlice({
   },
 })
 
-export const { statusChanged, wentStale, routeWentStale, serverReached, clockRead, sessionRefused } = statusSlice.actions
+export const { statusChanged, wentStale, routeWentStale, serverReached, clockRead, sessionRefused } =
+  statusSlice.actions

@@ -12,8 +12,7 @@ export async function listen(world: World, person: Person) {
   await new Promise<void>((resolve) => socket.once('connect', resolve))
   const served = world.server.services.realtime.io.sockets.sockets.get(socket.id ?? '')
 
-  const inRoom = (partyId: string) =>
-    expect.poll(() => served?.rooms.has(`party:${partyId}`)).toBe(true)
+  const inRoom = (partyId: string) => expect.poll(() => served?.rooms.has(`party:${partyId}`)).toBe(true)
   const hears = (count: number) => expect.poll(() => heard.length).toBeGreaterThanOrEqual(count)
   /** A socket delivers in order, so after this round trip nothing sent earlier is still on its way. */
   const drained = async () => {

@@ -22,7 +22,11 @@ function headline({ firstOfDay, streakDays }: Success['result']): string {
 }
 
 /** The result of a check-in. Everything in it has already been paid. */
-export const Moment = memo(function Moment({ result, shopName, onClose }: Success & { onClose: () => void }): ReactElement {
+export const Moment = memo(function Moment({
+  result,
+  shopName,
+  onClose,
+}: Success & { onClose: () => void }): ReactElement {
   const styles = useStyles()
   const { color } = useTheme()
   const [isSkipped, setSkipped] = useState(false)
