@@ -16,9 +16,10 @@ CREATE TABLE users (
   silver bigint NOT NULL DEFAULT 0 CHECK (silver >= 0),
   gold bigint NOT NULL DEFAULT 0,
   time_zone text NOT NULL,
-  streak jsonb NOT NULL,
-  power_ups jsonb NOT NULL,
-  counters jsonb NOT NULL DEFAULT '{}'
+  -- Read and written whole by every command, which is cheaper as json than as jsonb.
+  streak json NOT NULL,
+  power_ups json NOT NULL,
+  counters json NOT NULL DEFAULT '{}'
   -- Spare room on each page lets the frequent updates leave the indexes alone.
 ) WITH (fillfactor = 80);
 

@@ -189,7 +189,7 @@ test('a check-in adds one statement when it crosses goals, and none when it move
     await visit(player, { ...shop, branchId })
     const texts = spies.flatMap((spy) => spy.mock.calls.map(([query]) => compile(query).text))
     vi.restoreAllMocks()
-    return texts.filter((text) => /quest|achievement/.test(text)).length
+    return texts.filter((text) => /quest[s_]|achievement/.test(text)).length
   }
   const counts = []
   for (const days of [0, 1]) {

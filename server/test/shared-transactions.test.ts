@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto'
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest'
 import { runCommand } from '../src/command/run'
+import { bulkRead } from '../src/db/bulk'
 import { sharing } from '../src/db/shared-transactions'
 import { sql } from '../src/db/sql'
 import { useWorld } from './support/world'
@@ -24,7 +26,7 @@ test('work of one moment shares a transaction, unless it is on the same row', as
 
 test('work starts in the order of its rows, and bulk rows share a statement, at a read or at the commit', async () => {
   const joined = (rows) =>
-    sql`INSERT INTO notes (text) SELECT string_agg(row ->> 'text', '+') FROM jsonb_array_elements(${rows}) row`
+    sql`INSERT INTO notes (text) SELECT string_agg(row ->> 'text', '+') FROM json_array_elements(${rows}) row`
   const [early, late] = [{ statement: joined }, { statement: joined, waitsForCommit: true }]
   await Promise.all(
     ['c', 'a', 'b'].map((rowId) =>
@@ -37,6 +39,30 @@ test('work starts in the order of its rows, and bulk rows share a statement, at 
     ),
   )
   expect(await notes()).toEqual(['early a+early b+early c', 'a', 'b', 'c', 'late a+late b+late c'])
+})
+
+test('questions of one moment share a statement, and each gets its own row or none', async () => {
+  const [one, other] = [await world.player(), await world.player()]
+  const handles = vi.fn(bulkRead(['user_id'], sql`SELECT handle FROM users WHERE id = question.user_id`))
+  const found = await Promise.all(
+    [other.id, randomUUID(), one.id, other.id].map((id, index) =>
+      world.db.sharedTransaction(String(index), (tx) => tx.readRow(handles, { user_id: id })),
+    ),
+  )
+  expect(found.map((row) => row?.handle)).toEqual([other.handle, undefined, one.handle, other.handle])
+  expect(handles).toHaveBeenCalledTimes(1)
+})
+
+test('a read at the commit sees later writes, and undoes them if it fails', async () => {
+  const readThenWrite = (query, text) =>
+    world.db.transaction(async (tx) => {
+      const rows = tx.rowsAtCommit(query)
+      tx.write(note(text))
+      return rows
+    })
+  expect(await readThenWrite(sql`SELECT text FROM notes`, 'kept')).toEqual([{ text: 'kept' }])
+  await expect(readThenWrite(sql`SELECT 1 / 0`, 'lost')).rejects.toThrow('division by zero')
+  expect(await notes()).toEqual(['kept'])
 })
 
 test.each([

@@ -1,12 +1,13 @@
 import type { ProgressNote } from '@stamp/core/contract/shapes'
 import type { Activity } from '@stamp/core/rules/activity'
-import type { BulkWrite, Reader, Transaction, Writer } from '../db/database'
-import { sql, type Sql } from '../db/sql'
+import type { BulkRead, BulkWrite, Question } from '../db/bulk'
+import type { Transaction, Writer } from '../db/database'
+import type { Sql } from '../db/sql'
 import { newId } from '../ids'
 import type { Ports } from '../ports/index'
 import { userRoom, type Origin, type Realtime } from '../realtime/rooms'
 import { refuse } from '../refusal'
-import { PLAYER_COLUMNS, savePlayer, type Player } from './player'
+import { LOCKED_PLAYERS, lockedPlayer, savePlayer, type Player } from './player'
 
 type Maybe<Result> = Result | Promise<Result>
 
@@ -20,8 +21,8 @@ export interface Listeners {
 export interface Scope {
   callerId?: string
   /**
-   * Lets the command share a transaction with others of the same moment. It may then lock only its caller, and
-   * should return its refusals, because throwing makes them all run again.
+   * Lets the command share a transaction with others of the same moment. It may then lock only its caller, must
+   * await that lock before reading what it guards, and should return its refusals, because throwing makes them all run again.
    */
   shares?: boolean
 }
@@ -63,6 +64,15 @@ export class Command implements Writer {
     return (await this.rows<Row>(query))[0]
   }
 
+  readRow<Row>(read: BulkRead, question: Question): Promise<Row | undefined> {
+    return this.transaction.readRow(read, question)
+  }
+
+  /** For `afterCommit` alone: the array is empty until the commit. */
+  rowsAtCommit<Row>(query: Sql): readonly Row[] {
+    return this.transaction.rowsAtCommit(query)
+  }
+
   write(query: Sql): void {
     this.transaction.write(query)
   }
@@ -74,10 +84,9 @@ export class Command implements Writer {
   async lockPlayer(id: string): Promise<Player> {
     const known = this.players.get(id)
     if (known) return known
-    const reader: Reader = id === this.scope.callerId ? this.transaction : this
-    const row = await reader.row<Player>(
-      sql`SELECT ${PLAYER_COLUMNS} FROM users WHERE id = ${id} AND status <> 'deleted' FOR NO KEY UPDATE`,
-    )
+    const row = await (this.scope.shares && id === this.scope.callerId
+      ? this.readRow<Player>(LOCKED_PLAYERS, { user_id: id })
+      : this.row<Player>(lockedPlayer(id)))
     const player = this.players.get(id) ?? row ?? refuse('not-found')
     this.players.set(id, player)
     return player
@@ -128,7 +137,7 @@ export class Command implements Writer {
   async finish(): Promise<void> {
     while (this.unheard.size > 0) await this.settle()
     for (const player of this.players.values()) {
-      this.write(savePlayer(player))
+      savePlayer(this.transaction, player)
       if (player.id !== this.scope.callerId) this.changed(userRoom(player.id))
     }
   }

@@ -1,6 +1,7 @@
 import { remembered } from '@stamp/core/rules/remembered'
 import type pg from 'pg'
-import { compile, identifier, json, sql, type Json, type Sql, type Statement } from './sql'
+import type { BulkRead, BulkWrite, Question } from './bulk'
+import { compile, sql, type Sql, type Statement } from './sql'
 
 /** Rows come back in camelCase, with times as ISO strings, dates as `YYYY-MM-DD` and int8 as numbers. */
 export interface Reader {
@@ -11,21 +12,6 @@ export interface Reader {
 export interface Writer extends Reader {
   /** Queues a write. It travels with the next read or with the commit, so it costs no round trip. */
   write(query: Sql): void
-}
-
-/** One statement that writes any number of rows, given as a JSON array. Its place among other writes must not matter. */
-export interface BulkWrite {
-  statement: (rows: Json) => Sql
-  /** For rows that many players write, so that they are locked only during the commit. No read sees them before. */
-  waitsForCommit?: boolean
-}
-
-export function bulkInsert(table: string, columnNames: string[]): BulkWrite {
-  const [name, columns] = [identifier(table), identifier(...columnNames)]
-  return {
-    statement: (rows) =>
-      sql`INSERT INTO ${name} (${columns}) SELECT ${columns} FROM jsonb_populate_recordset(NULL::${name}, ${rows})`,
-  }
 }
 
 type Work<Result> = (tx: Transaction) => Promise<Result>
@@ -74,9 +60,16 @@ export function readerOver(run: Connection['run']): Reader {
   return { rows, row: async <Row>(query: Sql) => (await rows<Row>(query))[0] }
 }
 
+interface Asking {
+  questions: Question[]
+  answers: Promise<{ asked: number }[]>
+}
+
 export class Transaction implements Writer {
   private readonly queued: Sql[] = []
   private readonly bulk = new Map<BulkWrite, object[]>()
+  private readonly lastReads: (() => Promise<void>)[] = []
+  private readonly asking = new Map<BulkRead, Asking>()
   private ended = false
 
   constructor(private readonly connection: Connection) {}
@@ -101,15 +94,30 @@ export class Transaction implements Writer {
     return (await this.rows<Row>(query))[0]
   }
 
+  /** Like `row`, but questions asked at the same moment share a statement, which runs after other reads of that moment. */
+  async readRow<Row>(read: BulkRead, question: Question): Promise<Row | undefined> {
+    const { questions, answers } = this.asking.get(read) ?? this.startAsking(read)
+    const asked = questions.push(question)
+    return (await answers).find((answer) => answer.asked === asked) as Row | undefined
+  }
+
+  /** A read that travels with the commit, so it costs no round trip. The array is filled by then. */
+  rowsAtCommit<Row>(query: Sql): readonly Row[] {
+    const rows: Row[] = []
+    this.lastReads.push(async () => void rows.push(...(await this.rows<Row>(query))))
+    return rows
+  }
+
   script(text: string): Promise<unknown[]> {
     return this.connection.script(text)
   }
 
   /** Sends all that is still queued, and with it the statement, if any, that closes the transaction. */
   async sendAllWrites(...closing: Sql[]): Promise<void> {
+    const reads = this.lastReads.splice(0).map((read) => read())
     this.queueBulk(false)
     this.queueBulk(true)
-    await this.send(...closing)
+    await Promise.all([...reads, this.send(...closing)])
   }
 
   /** After this, a straggling read cannot reach a connection that another transaction now holds. */
@@ -117,10 +125,20 @@ export class Transaction implements Writer {
     this.ended = true
   }
 
+  private startAsking(read: BulkRead): Asking {
+    const questions: Question[] = []
+    const answers = Promise.resolve().then(() => {
+      this.asking.delete(read)
+      return this.rows<{ asked: number }>(read(questions))
+    })
+    this.asking.set(read, { questions, answers })
+    return { questions, answers }
+  }
+
   private queueBulk(isCommitting: boolean): void {
     for (const [write, rows] of this.bulk) {
       if (write.waitsForCommit && !isCommitting) continue
-      this.write(write.statement(json(rows)))
+      this.write(write.statement(sql`${JSON.stringify(rows)}::text::json`))
       this.bulk.delete(write)
     }
   }

@@ -3,7 +3,7 @@ import type { Balance } from '@stamp/core/rules/ledger'
 import { rankForXp } from '@stamp/core/rules/ranks'
 import type { Command } from '../command/command'
 import type { Player } from '../command/player'
-import { bulkInsert } from '../db/database'
+import { bulkInsert } from '../db/bulk'
 import { refuse } from '../refusal'
 import type { Cause } from './ledger'
 

@@ -4,14 +4,14 @@ import type { Activity } from '@stamp/core/rules/activity'
 import { isoTime } from '@stamp/core/rules/dates'
 import type { Command } from '../../command/command'
 import type { Player } from '../../command/player'
-import type { BulkWrite } from '../../db/database'
+import type { BulkWrite } from '../../db/bulk'
 import { sql } from '../../db/sql'
 import { refuse } from '../../refusal'
 
 const COMPLETIONS: BulkWrite = {
   statement: (rows) => sql`
     INSERT INTO achievement_progress AS p (user_id, achievement_id, round, completed_at)
-    SELECT * FROM jsonb_to_recordset(${rows}) AS reached (user_id uuid, id text, round text, at timestamptz)
+    SELECT * FROM json_to_recordset(${rows}) AS reached (user_id uuid, id text, round text, at timestamptz)
     ON CONFLICT (user_id, achievement_id) DO UPDATE
     SET completions = p.completions + 1, round = excluded.round, completed_at = excluded.completed_at
     WHERE p.round IS DISTINCT FROM excluded.round`,

@@ -2,7 +2,7 @@ import type { Activity } from '@stamp/core/rules/activity'
 import { isoTime, type LocalDate } from '@stamp/core/rules/dates'
 import type { Command } from '../../command/command'
 import type { Player } from '../../command/player'
-import type { BulkWrite } from '../../db/database'
+import type { BulkWrite } from '../../db/bulk'
 import { sql, type Sql } from '../../db/sql'
 import { merchantRoom } from '../../realtime/rooms'
 
@@ -24,7 +24,7 @@ const CHECK_INS: BulkWrite = {
   waitsForCommit: true,
   statement: (rows) => sql`
     WITH seen AS (
-      SELECT * FROM jsonb_to_recordset(${rows})
+      SELECT * FROM json_to_recordset(${rows})
         AS seen (user_id uuid, merchant_id uuid, branch_id uuid, day date, shard smallint, at timestamptz)),
     visit AS (
       INSERT INTO visitors AS v (user_id, merchant_id, last_at, last_day)

@@ -6,7 +6,7 @@ import { standingAt } from '@stamp/core/rules/standing'
 import { wallClock } from '@stamp/core/rules/zones'
 import type { Command } from '../../command/command'
 import type { Player } from '../../command/player'
-import { bulkInsert } from '../../db/database'
+import { bulkInsert, bulkRead } from '../../db/bulk'
 import { sql } from '../../db/sql'
 import { adjustBalance } from '../../economy/balances'
 import { payReward } from '../../economy/issue'
@@ -16,6 +16,12 @@ import { Refusal } from '../../refusal'
 import { openBranch } from './pins'
 
 type Branch = Place & Pick<Pin, 'merchantId' | 'merchantName'>
+
+const BRANCHES = bulkRead(
+  ['branch_id', 'user_id'],
+  sql`SELECT b.id, b.lat, b.lng, b.time_zone, b.merchant_id, m.name AS merchant_name
+    FROM ${openBranch(sql`question.branch_id`, sql`question.user_id`)}`,
+)
 
 const CHECK_INS = bulkInsert('check_ins', [
   'id',
@@ -99,8 +105,7 @@ async function checkIn(
 ): Promise<CheckInResult | Refusal> {
   const [player, branch] = await Promise.all([
     tx.lockPlayer(userId),
-    tx.row<Branch>(sql`SELECT b.id, b.lat, b.lng, b.time_zone, b.merchant_id, m.name AS merchant_name
-      FROM ${openBranch(input.branchId, userId)}`),
+    tx.readRow<Branch>(BRANCHES, { branch_id: input.branchId, user_id: userId }),
   ])
   if (!branch) {
     tx.leaveAlone(player)

@@ -21,7 +21,7 @@ const cityCursor = z.tuple([z.string().regex(/^[^\0]*$/), id])
 
 type NearPin = Pin & { distanceM: number }
 
-export function openBranch(branchId: string, viewerId: string): Sql {
+export function openBranch(branchId: string | Sql, viewerId: string | Sql): Sql {
   return sql`branches b JOIN merchants m ON m.id = b.merchant_id
     WHERE b.id = ${branchId} AND b.closed_at IS NULL AND ${merchantVisibleTo(viewerId)}`
 }

@@ -46,12 +46,12 @@ function storyOf(activity: Activity): Story | null {
  * The rooms of the members who may hear of something that names these users: none suspended or behind a block.
  * Asking the database makes this hold whatever sockets another server still has, or will have, in the party's room.
  */
-async function audienceFor(tx: Command, partyId: string, named: string[]): Promise<string[]> {
-  const users = await tx.rows<{ id: string }>(sql`
+function audienceFor(tx: Command, partyId: string, named: string[]): () => string[] {
+  const users = tx.rowsAtCommit<{ id: string }>(sql`
     SELECT u.id FROM party_members p JOIN users u ON u.id = p.user_id
     WHERE p.party_id = ${partyId} AND u.status = 'active' AND NOT EXISTS (
       SELECT FROM unnest(${named}::uuid[]) named_id WHERE NOT ${notBlocked(sql`u.id`, sql`named_id`)})`)
-  return users.map((user) => userRoom(user.id))
+  return () => users.map((user) => userRoom(user.id))
 }
 
 export async function postToFeed(tx: Command, player: Player, activities: Activity[]): Promise<void> {
@@ -59,10 +59,7 @@ export async function postToFeed(tx: Command, player: Player, activities: Activi
   if (partyId === null) return
   const stories = activities.flatMap((activity) => (activity.undoes ? [] : (storyOf(activity) ?? [])))
   if (stories.length === 0) return
-  const audience = await audienceFor(tx, partyId, [
-    userId,
-    ...stories.flatMap((story) => story.toUserId ?? []),
-  ])
+  const audience = audienceFor(tx, partyId, [userId, ...stories.flatMap((story) => story.toUserId ?? [])])
   for (const { kind, payload, toUserId } of stories) {
     const row = { id: newId(), partyId, userId, kind, at: tx.now.toISOString() }
     tx.write(insertRow('feed_events', { ...row, toUserId, payload: json(payload) }))
@@ -70,7 +67,7 @@ export async function postToFeed(tx: Command, player: Player, activities: Activi
     const toHandle = toUserId ? (await tx.lockPlayer(toUserId)).handle : null
     const event = shownEvent.parse({ ...row, payload, handle, toHandle, reactions: [] })
     tx.afterCommit((realtime) =>
-      realtime.tell({ rooms: [partyRoom(partyId)], audience, message: ['feed:new', event] }),
+      realtime.tell({ rooms: [partyRoom(partyId)], audience: audience(), message: ['feed:new', event] }),
     )
   }
 }
@@ -107,11 +104,11 @@ export async function react(tx: Command, userId: string, { eventId, emoji }: Rea
   tx.write(sql`${insertRow('feed_reactions', { eventId, userId, emoji })}
     ON CONFLICT (event_id, user_id) DO UPDATE SET emoji = excluded.emoji`)
   if (!event.reactedBefore) tx.report(player, { kind: 'reacted' })
-  const audience = await audienceFor(tx, event.partyId, [userId, ...event.named])
+  const audience = audienceFor(tx, event.partyId, [userId, ...event.named])
   tx.afterCommit((realtime) =>
     realtime.tell({
       rooms: [partyRoom(event.partyId)],
-      audience,
+      audience: audience(),
       message: ['feed:reaction', { eventId, userId, emoji }],
     }),
   )

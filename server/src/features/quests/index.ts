@@ -32,7 +32,7 @@ export const quests: Feature = {
         SELECT user_id, jsonb_object_agg(merchant_id, taken) AS counts FROM (
           SELECT user_id, merchant_id, count(*) AS taken FROM quest_progress WHERE claimed_at IS NULL
           GROUP BY user_id, merchant_id) t GROUP BY user_id) p ON p.user_id = u.id
-      WHERE coalesce(u.counters -> 'quests', '{}') <> coalesce(p.counts, '{}')`,
+      WHERE coalesce(u.counters::jsonb -> 'quests', '{}') <> coalesce(p.counts, '{}')`,
     "A player's XP from quests differs from their claims": sql`
       SELECT u.id FROM (
         SELECT user_id, amount FROM ledger WHERE asset = 'xp' AND reason = 'quest'

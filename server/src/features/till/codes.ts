@@ -75,7 +75,7 @@ export async function readCode(
       WHERE c.code = ${code} AND i.merchant_id = ${till.merchantId}`),
     db.row<ProfileRow>(sql`
       SELECT p.user_id, p.expires_at, p.used_at, p.used_at_branch_id, u.handle,
-        u.power_ups -> 'doubleStampsAt' @> to_jsonb(m.id) AS double_stamps
+        u.power_ups::jsonb -> 'doubleStampsAt' @> to_jsonb(m.id) AS double_stamps
       FROM profile_codes p JOIN users u ON u.id = p.user_id, merchants m
       WHERE p.code = ${code} AND u.status = 'active' AND m.id = ${till.merchantId} AND ${merchantVisibleTo(sql`u.id`)}`),
   ])
