@@ -51,7 +51,6 @@ test('a free shop that picks a rare item sees "Upgrade plan", and can mint once 
 
 test('an owner builds a gacha from its odds, renames it and retires it', async () => {
   const { owner, merchantId: id, mint } = await world.shop()
-  await mint('coupon', { name: 'Extra shot' })
   await mint('collectible', { name: 'Tide glass', rarity: 'epic', supply: 50 })
   const page = await open(owner, { path: 'shop/items', theme: 'light' })
   await tap(page, 'Mint an item')
@@ -61,6 +60,12 @@ test('an owner builds a gacha from its odds, renames it and retires it', async (
   await tap(page, 'Tide glass')
   await tap(page, 'Mint')
   await see(page, 'Prizes: Add a prize with no supply limit, so that the pool cannot run dry.')
+  // A prize that does not exist yet is minted over the gacha's form, which keeps what was typed.
+  await tap(page, 'Add a prize')
+  await tap(page, 'Mint an item')
+  await fill(page, 'Name', 'Extra shot')
+  await tap(page, 'Mint')
+  await see(page, 'Extra shot is minted.')
   await tap(page, 'Add a prize')
   await tap(page, 'Extra shot')
   await fill(page, 'Weight of Extra shot', '15')

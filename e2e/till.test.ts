@@ -2,6 +2,7 @@ import { mkdtempSync, renameSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { spacedCode } from '@stamp/core/rules/codes'
+import { PLANS } from '@stamp/core/rules/plans'
 import type { Page } from 'playwright-core'
 import sharp from 'sharp'
 import { afterAll, expect, test } from 'vitest'
@@ -172,6 +173,28 @@ test("a player's screen, scanned with no signal, takes one tap and gives one sta
   expect((await player.call('GET /inventory', { type: 'badge' })).items).toMatchObject([
     { templateId: badge, note: 'First in, every day' },
   ])
+})
+
+test('with the quota spent, the till gives no coupon and says why, and still gives stamps', async () => {
+  const shop = await world.shop({ planTier: 'free' })
+  const [stamp, coupon] = [await shop.mint('stamp'), await shop.mint('coupon', { name: 'Extra shot' })]
+  await shop.mint('collectible', { supply: PLANS.free.includedQuota - 2 })
+  const player = await world.player()
+  const page = await open(shop.owner, { path: 'till' })
+  await tap(page, 'Type', 'tab')
+  await keyIn(page, await profileCodeOf(player))
+  await tap(page, 'Choose another item')
+  await tap(page, /Extra shot/)
+  await tap(page, 'Give Extra shot')
+  await see(page, 'Nothing was given: the shop has too little mint quota left. Stamps need none.')
+  await see(page, 'Upgrade plan')
+  await shot(page, 'till-quota-spent')
+
+  await tap(page, 'Choose another item')
+  await tap(page, /Sample stamp/)
+  await tap(page, 'Give stamp')
+  await see(page, `Gave 1 stamp to @${player.handle}`)
+  expect([await heldBy(player, coupon), await heldBy(player, stamp)]).toEqual([0, 1])
 })
 
 test('a device is paired, gives stamps once despite a lost reply, shows in the log, and is revoked', async () => {

@@ -35,7 +35,11 @@ export async function startDemoServer() {
     traffic.inFlight -= 1
     const ok = (response.statusCode ?? 0) < 400
     if (!ok) traffic.refused.push(`${method} ${pathname}: ${answer}`)
-    return { ok, headers: new Headers(), json: async () => JSON.parse(answer) }
+    return {
+      ok,
+      headers: new Headers({ date: response.headers.date ?? '' }),
+      json: async () => JSON.parse(answer),
+    }
   }
   Object.assign(globalThis, { fetch: nodeFetch })
 
