@@ -8,7 +8,7 @@ const SOURCE = [...APP_SOURCE, '{core,server}/src/**/*.ts', '{scripts,bench}/**/
 const COLOUR = String.raw`/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|^(rgb|hsl)a?\(/i`
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '.cache', 'data', 'app/android', 'app/ios']),
+  globalIgnores(['**/dist', '**/.expo', '**/.cache', 'data', 'app/android', 'app/ios']),
   js.configs.recommended,
   typescript.configs.recommended,
   {

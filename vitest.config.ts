@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config'
 
 const NEEDS_POSTGRES = ['server/test/races/**/*.test.ts', 'server/test/system/**/*.test.ts']
+const globalSetup = 'server/test/support/bundle-command.ts'
 
 export default defineConfig({
   test: {
@@ -16,11 +17,12 @@ export default defineConfig({
           name: 'server',
           include: ['server/test/**/*.test.ts'],
           exclude: NEEDS_POSTGRES,
+          globalSetup,
           // Lets a worker keep its warm embedded database from one file to the next.
           isolate: false,
         },
       },
-      { extends: true, test: { name: 'postgres', include: NEEDS_POSTGRES } },
+      { extends: true, test: { name: 'postgres', include: NEEDS_POSTGRES, globalSetup } },
       { extends: true, test: { name: 'e2e', include: ['e2e/**/*.test.ts'], isolate: false } },
     ],
   },

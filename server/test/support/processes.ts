@@ -3,11 +3,9 @@ import { once } from 'node:events'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { fileURLToPath } from 'node:url'
-import { onTestFinished, vi } from 'vitest'
+import { inject, onTestFinished, vi } from 'vitest'
 import { Api, Person } from '../../src/stand-in/client'
 
-const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url))
 const PATIENT = { timeout: 100_000, interval: 20 }
 
 type Env = Record<string, string>
@@ -19,7 +17,7 @@ export function scratchFolder() {
 }
 
 function launch(args: string[], env: Env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], { env: { PORT: '0', ...env } })
+  const child = spawn(process.execPath, [inject('command'), ...args], { env: { PORT: '0', ...env } })
   const printed = { stdout: '', stderr: '' }
   child.stdout.on('data', (text) => (printed.stdout += text))
   child.stderr.on('data', (text) => (printed.stderr += text))
