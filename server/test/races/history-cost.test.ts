@@ -40,6 +40,26 @@ function rowsReadBy(read: (db: Reader) => Promise<unknown>) {
   })
 }
 
+// First, while the tables are still small.
+test('issuing an item reads few others, also by a plan that was made when there were none', async () => {
+  const template = await shop.mint('stamp')
+  await world.give(player, template)
+  await world.db.rows(sql`VACUUM ANALYZE`)
+  const issue = (state: string, count: number) => sql`
+    INSERT INTO items (id, template_id, owner_id, type, state, source, acquired_at, changed_at)
+    SELECT gen_random_uuid(), ${template}, ${shop.owner.id}, 'stamp', ${state}, 'till', now(), now()
+    FROM generate_series(1, ${count}::int)`
+  const rowsRead = await world.db.transaction(async (tx) => {
+    await tx.rows(sql`SET LOCAL plan_cache_mode = force_generic_plan`)
+    await tx.rows(issue('owned', 1))
+    await tx.rows(issue('used', HISTORY))
+    const before = await tx.row(ROWS_READ)
+    await tx.rows(issue('owned', 1))
+    return (await tx.row(ROWS_READ)).rows - before.rows
+  })
+  expect(rowsRead).toBeLessThan(FEW_ROWS)
+})
+
 test('holds that were given up cost nothing to those who read the stock', async () => {
   const templateId = await shop.mint('collectible', { supply: 5 })
   await world.db.rows(sql`INSERT INTO reservations
