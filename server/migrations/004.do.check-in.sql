@@ -1,8 +1,8 @@
 -- The player's position is never stored.
 CREATE TABLE check_ins (
-  id uuid PRIMARY KEY,
-  user_id uuid NOT NULL REFERENCES users,
-  -- No foreign key: branches are never deleted, and checking one would lock a row that a whole queue shares.
+  id uuid NOT NULL,
+  -- No foreign keys: these rows are never deleted, and checking a branch would lock a row that a whole queue shares.
+  user_id uuid NOT NULL,
   branch_id uuid NOT NULL,
   merchant_id uuid NOT NULL,
   -- The day on which it counted, which is later than the branch's date for a player who has flown west.
@@ -12,7 +12,7 @@ CREATE TABLE check_ins (
   streak_days int NOT NULL DEFAULT 1,
   -- The missed days before this one that a freeze or a journey covered.
   covered jsonb NOT NULL DEFAULT '[]',
-  CONSTRAINT check_ins_once_a_day UNIQUE (user_id, day, branch_id)
+  CONSTRAINT check_ins_once_a_day PRIMARY KEY (user_id, day, branch_id)
 );
 
 CREATE INDEX branches_by_place ON branches USING gist (point(lng, lat)) WHERE closed_at IS NULL;

@@ -19,9 +19,10 @@ import { tillRoutes } from './till'
 import type { standInRoutes } from './stand-in'
 import { systemRoutes } from './system'
 
-/** Every route of the real server, by `METHOD /path`. */
+/** Every route of the real server, by `METHOD /path`. Express tries them in order, so the busiest are first. */
 export const routes = {
   ...systemRoutes,
+  ...checkInRoutes,
   ...accountRoutes,
   ...tillRoutes,
   ...safetyRoutes,
@@ -34,7 +35,6 @@ export const routes = {
   ...inventoryRoutes,
   ...inboxRoutes,
   ...drawsRoutes,
-  ...checkInRoutes,
   ...billingRoutes,
   ...analyticsRoutes,
   ...airdropsRoutes,

@@ -1,4 +1,5 @@
 import type { OutgoingHttpHeaders, ServerResponse } from 'node:http'
+import { remembered } from '@stamp/core/rules/remembered'
 import type { Refusal } from '../refusal'
 
 /** Any origin is safe: a request carries a bearer token or nothing, never a cookie. */
@@ -14,10 +15,16 @@ const HEADERS: OutgoingHttpHeaders = {
   'Access-Control-Expose-Headers': EXPOSED_HEADERS,
 }
 
+const httpDate = remembered((second: number) => new Date(second * 1000).toUTCString())
+
 /** The app sets its own clock by the Date header. */
 export function sendJson(response: ServerResponse, status: number, text: string, now: Date): void {
   response
-    .writeHead(status, { ...HEADERS, Date: now.toUTCString(), 'Content-Length': Buffer.byteLength(text) })
+    .writeHead(status, {
+      ...HEADERS,
+      Date: httpDate(Math.floor(now.getTime() / 1000)),
+      'Content-Length': Buffer.byteLength(text),
+    })
     .end(text)
 }
 
